@@ -1,0 +1,118 @@
+import { defineMovements } from './defineMovements.ts';
+
+export const chairMovements = defineMovements('chair', {
+  squat: [
+    {
+      slug: 'chair-squat',
+      name: 'Chair Squat',
+      aliases: ['Sit to Stand', 'Squat to Chair'],
+      level: 'beginner',
+      variantGroupId: 'squat',
+      focusTags: ['lower', 'full_body', 'conditioning'],
+      avoidTags: [],
+      secondsPerRep: 2.5,
+      cues: [
+        'Stand just in front of a sturdy chair.',
+        'Reach your hips back until they touch the seat.',
+        'Stand up without rocking or using your hands.',
+      ],
+    },
+  ],
+  lunge: [
+    {
+      slug: 'chair-step-up',
+      name: 'Chair Step-Up',
+      aliases: ['Stair Step-Up'],
+      level: 'beginner',
+      variantGroupId: 'step_up',
+      focusTags: ['lower', 'full_body', 'conditioning'],
+      avoidTags: [],
+      secondsPerRep: 3,
+      cues: [
+        'Use a step, or a sturdy chair set against a wall.',
+        'Plant your whole foot and stand up on it.',
+        'Step down slowly and change legs.',
+      ],
+    },
+    {
+      slug: 'bulgarian-split-squat',
+      name: 'Bulgarian Split Squat',
+      aliases: ['Rear-Foot-Elevated Split Squat', 'RFESS', 'BSS'],
+      level: 'intermediate',
+      variantGroupId: 'split_squat',
+      focusTags: ['lower', 'full_body'],
+      avoidTags: ['deep_knee_bend'],
+      isPerSide: true,
+      secondsPerRep: 2.5,
+      cues: [
+        'Rest the top of your back foot on the seat.',
+        'Lower the back knee toward the floor.',
+        'Drive up through the front heel.',
+      ],
+    },
+  ],
+  hinge: [
+    {
+      slug: 'feet-elevated-glute-bridge',
+      name: 'Feet-Elevated Glute Bridge',
+      aliases: ['Elevated Glute Bridge', 'Chair Bridge', 'Hamstring Bridge'],
+      level: 'beginner',
+      variantGroupId: 'bridge',
+      focusTags: ['lower', 'full_body'],
+      avoidTags: [],
+      secondsPerRep: 2.4,
+      cues: [
+        'Lie on your back with your heels on the seat.',
+        'Dig your heels in and lift your hips high.',
+        'Keep your ribs down at the top.',
+      ],
+    },
+  ],
+  push: [
+    {
+      slug: 'incline-push-up',
+      name: 'Incline Push-Up',
+      aliases: ['Chair Push-Up', 'Box Push-Up', 'Hands-Elevated Push-Up'],
+      level: 'beginner',
+      variantGroupId: 'push_up',
+      focusTags: ['upper', 'full_body', 'conditioning'],
+      avoidTags: ['wrist_load'],
+      secondsPerRep: 2.2,
+      cues: [
+        'Grip the seat of a chair that cannot slide.',
+        'Lower your chest to its edge.',
+        'Keep your hips in line with your shoulders.',
+      ],
+    },
+    {
+      slug: 'decline-push-up',
+      name: 'Decline Push-Up',
+      aliases: ['Feet-Elevated Push-Up'],
+      level: 'advanced',
+      variantGroupId: 'push_up',
+      focusTags: ['upper', 'full_body'],
+      avoidTags: ['wrist_load'],
+      secondsPerRep: 2.5,
+      cues: [
+        'Put your toes on the seat and your hands under your shoulders.',
+        'Lower until your nose is just above the floor.',
+        'Brace so your lower back stays flat.',
+      ],
+    },
+    {
+      slug: 'chair-dip',
+      name: 'Chair Dip',
+      aliases: ['Dip', 'Bench Dip', 'Box Dip', 'Triceps Dip'],
+      level: 'intermediate',
+      variantGroupId: 'dip',
+      focusTags: ['upper', 'full_body'],
+      avoidTags: ['wrist_load'],
+      secondsPerRep: 2.2,
+      cues: [
+        'Grip the edge of the seat with your hips close to it.',
+        'Bend your elbows straight back, no deeper than a right angle.',
+        'Press up with your shoulders down.',
+      ],
+    },
+  ],
+});

@@ -1,0 +1,98 @@
+import { defineMovements } from './defineMovements.ts';
+
+export const pullUpBarMovements = defineMovements('pull_up_bar', {
+  pull: [
+    {
+      slug: 'pull-up',
+      name: 'Pull-Up',
+      aliases: ['Strict Pull-Up', 'Kipping Pull-Up'],
+      level: 'intermediate',
+      variantGroupId: 'vertical_pull',
+      focusTags: ['upper', 'full_body', 'conditioning'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 3,
+      cues: [
+        'Hang from straight arms, palms facing away.',
+        'Pull your elbows down until your chin clears the bar.',
+        'Lower all the way with control.',
+      ],
+    },
+    {
+      slug: 'chin-up',
+      name: 'Chin-Up',
+      aliases: ['Strict Chin-Up', 'Underhand Pull-Up'],
+      level: 'intermediate',
+      variantGroupId: 'vertical_pull',
+      focusTags: ['upper', 'full_body'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 3.4,
+      cues: [
+        'Grip at shoulder width with your palms facing you.',
+        'Pull your elbows to your ribs.',
+        'Clear the bar without craning your neck.',
+      ],
+    },
+    {
+      slug: 'chest-to-bar-pull-up',
+      name: 'Chest-to-Bar Pull-Up',
+      aliases: ['C2B', 'CTB', 'Chest-to-Bar', 'C2B Pull-Up'],
+      level: 'advanced',
+      variantGroupId: 'vertical_pull',
+      focusTags: ['upper', 'full_body', 'conditioning'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 3.2,
+      cues: [
+        'Grip a little wider than your shoulders.',
+        'Lean back and drive your elbows behind you.',
+        'Touch the bar below your collarbones.',
+      ],
+    },
+    {
+      slug: 'scapular-pull-up',
+      name: 'Scapular Pull-Up',
+      aliases: ['Scap Pull-Up', 'Scap Pull'],
+      level: 'beginner',
+      variantGroupId: 'vertical_pull',
+      focusTags: ['upper'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 2.8,
+      cues: [
+        'Hang with straight arms.',
+        'Pull your shoulders down to lift your body a little.',
+        'Pause, then lower without bending your elbows.',
+      ],
+    },
+  ],
+  core: [
+    {
+      slug: 'hanging-knee-raise',
+      name: 'Hanging Knee Raise',
+      aliases: ['Knee Raise', 'HKR', 'Knees-to-Chest', 'Hanging Knee Tuck'],
+      level: 'beginner',
+      variantGroupId: 'leg_raise',
+      focusTags: ['core', 'conditioning'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 2.8,
+      cues: [
+        'Hang with your shoulders pulled down.',
+        'Lift your knees above your hips.',
+        'Lower them slowly so you do not swing.',
+      ],
+    },
+    {
+      slug: 'toes-to-bar',
+      name: 'Toes-to-Bar',
+      aliases: ['T2B', 'TTB', 'Toes 2 Bar'],
+      level: 'advanced',
+      variantGroupId: 'leg_raise',
+      focusTags: ['core', 'conditioning'],
+      avoidTags: ['overhead'],
+      secondsPerRep: 3,
+      cues: [
+        'Press down on the bar with straight arms.',
+        'Fold at the hips and touch both feet between your hands.',
+        'Keep your legs together on the way down.',
+      ],
+    },
+  ],
+});

@@ -1,0 +1,103 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const fullBodyBeginner: WorkoutDefinition[] = [
+  {
+    slug: 'ten-on-the-minute',
+    title: 'Ten on the Minute',
+    description:
+      'Five basics, twice through. Start each set on the beep and rest for what is left of the minute. Take the first five minutes gently: they are your warm-up.',
+    focus: 'full_body',
+    level: 'beginner',
+    setup: 'bodyweight',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 10 },
+    warmUp: [],
+    blocks: [
+      { slug: 'air-squat', reps: 10 },
+      { slug: 'knee-push-up', reps: 6 },
+      { slug: 'glute-bridge', reps: 10 },
+      { slug: 'prone-t-raise', reps: 8 },
+      { slug: 'reverse-lunge', reps: 8 },
+    ],
+    coolDown: [],
+  },
+  {
+    slug: 'packed-and-ready',
+    title: 'Packed and Ready',
+    description:
+      'A chair and a few books in a backpack train everything. Pack it light enough that the last rep of each interval looks like the first.',
+    focus: 'full_body',
+    level: 'beginner',
+    setup: 'home',
+    format: 'circuit',
+    formatParams: { rounds: 3, workSec: 30, restSec: 30 },
+    warmUp: ['march-in-place', 'arm-circle', 'hip-circle'],
+    blocks: [
+      { slug: 'chair-squat' },
+      { slug: 'incline-push-up' },
+      { slug: 'backpack-deadlift' },
+      { slug: 'backpack-row' },
+      { slug: 'dead-bug' },
+    ],
+    coolDown: ['standing-forward-fold', 'standing-chest-stretch'],
+  },
+  {
+    slug: 'first-pair',
+    title: 'First Pair',
+    description:
+      'The four lifts that every dumbbell program is built on. Move at a pace where you could still talk, and expect four or five rounds. Loads are per dumbbell.',
+    focus: 'full_body',
+    level: 'beginner',
+    setup: 'dumbbell',
+    format: 'amrap',
+    formatParams: { capSec: 840 },
+    warmUp: ['step-jack', 'arm-swing', 'good-morning', 'air-squat'],
+    blocks: [
+      { slug: 'dumbbell-goblet-squat', reps: 8, loadKg: 10, scaledLoadKg: 6 },
+      { slug: 'dumbbell-floor-press', reps: 8, loadKg: 8, scaledLoadKg: 5 },
+      { slug: 'dumbbell-deadlift', reps: 10, loadKg: 10, scaledLoadKg: 6 },
+      { slug: 'dumbbell-bent-over-row', reps: 8, loadKg: 8, scaledLoadKg: 5 },
+    ],
+    coolDown: ['figure-four-stretch', 'cross-body-shoulder-stretch'],
+  },
+  {
+    slug: 'meet-the-bell',
+    title: 'Meet the Bell',
+    description:
+      'Both hands stay on the kettlebell throughout. The clock is only there to give you a number to beat next month. With one kettlebell, let the press choose the weight.',
+    focus: 'full_body',
+    level: 'beginner',
+    setup: 'kettlebell',
+    format: 'for_time',
+    formatParams: { rounds: 4 },
+    warmUp: ['march-in-place', 'hip-circle', 'arm-circle', 'glute-bridge'],
+    blocks: [
+      { slug: 'kettlebell-deadlift', reps: 10, loadKg: 16, scaledLoadKg: 12 },
+      { slug: 'kettlebell-two-hand-press', reps: 8, loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'goblet-squat', reps: 8, loadKg: 12, scaledLoadKg: 8 },
+      { slug: 'kettlebell-bent-over-row', reps: 10, loadKg: 12, scaledLoadKg: 8 },
+    ],
+    coolDown: ['standing-quad-stretch', 'childs-pose'],
+  },
+  {
+    slug: 'gym-floor-tour',
+    title: 'Gym Floor Tour',
+    description:
+      'Six stations introduce the rower, the barbell, the dumbbells and the box. Set everything up close together first, and use a box below knee height.',
+    focus: 'full_body',
+    level: 'beginner',
+    setup: 'gym',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 24 },
+    warmUp: ['jumping-jack', 'arm-circle', 'good-morning', 'air-squat'],
+    blocks: [
+      { slug: 'row', distanceMeters: 100 },
+      { slug: 'deadlift', reps: 6, loadKg: 40, scaledLoadKg: 25 },
+      { slug: 'dumbbell-shoulder-press', reps: 8, loadKg: 8, scaledLoadKg: 5 },
+      { slug: 'box-step-up', reps: 6 },
+      { slug: 'dumbbell-bent-over-row', reps: 8, loadKg: 10, scaledLoadKg: 6 },
+      { slug: 'plank', seconds: 30 },
+    ],
+    coolDown: ['kneeling-hip-flexor-stretch', 'standing-chest-stretch'],
+  },
+];
