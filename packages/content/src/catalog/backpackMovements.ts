@@ -83,6 +83,22 @@ export const backpackMovements = defineMovements('backpack', {
       ],
     },
   ],
+  core: [
+    {
+      slug: 'backpack-russian-twist',
+      name: 'Backpack Russian Twist',
+      aliases: ['Backpack Twist'],
+      level: 'beginner',
+      variantGroupId: 'twist',
+      focusTags: ['core'],
+      avoidTags: [],
+      secondsPerRep: 1.6,
+      cues: [
+        'Sit with your heels down and the backpack at your chest.',
+        'Lean back a little and turn your shoulders to each side.',
+      ],
+    },
+  ],
   carry: [
     {
       slug: 'backpack-bear-hug-carry',

@@ -10,7 +10,6 @@ export const bodyweightLegs = defineMovements('none', {
       variantGroupId: 'squat',
       focusTags: ['lower', 'full_body', 'conditioning'],
       avoidTags: ['deep_knee_bend'],
-      sections: ['warm_up', 'main'],
       secondsPerRep: 2,
       cues: [
         'Stand with your heels under your shoulders.',

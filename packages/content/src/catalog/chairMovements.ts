@@ -115,4 +115,21 @@ export const chairMovements = defineMovements('chair', {
       ],
     },
   ],
+  core: [
+    {
+      slug: 'seated-knee-tuck',
+      name: 'Seated Knee Tuck',
+      aliases: ['Chair Knee Tuck', 'Seated Knee Raise'],
+      level: 'beginner',
+      variantGroupId: 'leg_raise',
+      focusTags: ['core'],
+      avoidTags: [],
+      secondsPerRep: 2.2,
+      cues: [
+        'Sit on the front of a chair, hold its sides and lean back.',
+        'Draw both knees toward your chest.',
+        'Reach your legs out again without arching your back.',
+      ],
+    },
+  ],
 });
