@@ -1,0 +1,54 @@
+import { type BufferGeometry, Matrix4, type Quaternion, Vector3 } from 'three';
+import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
+import type { Skeleton } from '../rig/skeleton.ts';
+
+export type Part = {
+  name: string;
+  /** True when the geometry is the same in every frame. */
+  isStatic: boolean;
+  /** Returns world-space geometry that is valid until the next call. */
+  poseGeometry(skeleton: Skeleton): BufferGeometry;
+};
+
+export type Transform = [position: Vector3, rotation: Quaternion, scale?: Vector3];
+
+const UNIT_SCALE = new Vector3(1, 1, 1);
+
+export function createStaticPart(name: string, shapes: BufferGeometry[]): Part {
+  const geometry = mergeGeometries(shapes);
+  return { name, isStatic: true, poseGeometry: () => geometry };
+}
+
+export function createRigidPart(
+  name: string,
+  calculateTransform: (skeleton: Skeleton) => Transform,
+  shapes: BufferGeometry[],
+): Part {
+  const localGeometry = mergeGeometries(shapes);
+  const worldGeometry = localGeometry.clone();
+  return {
+    name,
+    isStatic: false,
+    poseGeometry(skeleton) {
+      const [position, rotation, scale = UNIT_SCALE] = calculateTransform(skeleton);
+      for (const attribute of ['position', 'normal']) {
+        worldGeometry
+          .getAttribute(attribute)
+          .array.set(localGeometry.getAttribute(attribute).array);
+      }
+      return worldGeometry.applyMatrix4(new Matrix4().compose(position, rotation, scale));
+    },
+  };
+}
+
+/** Every call of `visitVertex` receives the same, reused vector. */
+export function visitVertices(
+  geometry: BufferGeometry,
+  visitVertex: (vertex: Vector3, index: number) => void,
+): void {
+  const positions = geometry.getAttribute('position');
+  const vertex = new Vector3();
+  for (let index = 0; index < positions.count; index++) {
+    visitVertex(vertex.fromArray(positions.array, index * 3), index);
+  }
+}
