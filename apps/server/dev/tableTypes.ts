@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { sql } from 'kysely';
+import { generate, getDialect } from 'kysely-codegen';
+import { format, resolveConfig } from 'prettier';
+import type { Database } from '../src/database/database.ts';
+
+export const TABLE_TYPES_PATH = fileURLToPath(
+  new URL('../src/database/tables.ts', import.meta.url),
+);
+
+/** Matches a column comment such as `@type workout.Block[]`, which names a domain module and type. */
+const TYPE_COMMENT_PATTERN = /^@type (?<moduleName>[\w/]+)\.(?<typeName>\w+)(?<suffix>\[\])?$/;
+
+type CommentedColumn = { name: string; isJson: boolean; isNullable: boolean; comment: string };
+
+async function listCommentedColumns(database: Database): Promise<CommentedColumn[]> {
+  const { rows } = await sql<CommentedColumn>`
+    select attrelid::regclass || '.' || attname as name, atttypid = 'jsonb'::regtype as is_json,
+      not attnotnull as is_nullable, col_description(attrelid, attnum) as comment
+    from pg_attribute
+    where col_description(attrelid, attnum) like '@type %'`.execute(database);
+  return rows;
+}
+
+/** Returns the source of `tables.ts` for the schema of `database`. */
+export async function generateTableTypes(database: Database): Promise<string> {
+  const customImports: Record<string, string> = { JSONColumnType: 'kysely' };
+  const columns: Record<string, string> = {};
+  for (const { name, isJson, isNullable, comment } of await listCommentedColumns(database)) {
+    const { moduleName, typeName, suffix = '' } = TYPE_COMMENT_PATTERN.exec(comment)?.groups ?? {};
+    if (!moduleName || !typeName) {
+      throw new Error(`column ${name} has the malformed comment "${comment}"`);
+    }
+    const nullSuffix = isNullable ? ' | null' : '';
+    const valueType = `${typeName}${suffix}${nullSuffix}`;
+    customImports[typeName] = `@coached/domain/${moduleName}`;
+    columns[name] = isJson
+      ? `JSONColumnType<${valueType}, string${nullSuffix}, string${nullSuffix}>`
+      : valueType;
+  }
+  const source = await generate({
+    db: database.withoutPlugins(),
+    dialect: getDialect('postgres'),
+    outFile: null,
+    camelCase: true,
+    includePattern: 'public.*',
+    customImports,
+    overrides: { columns },
+    typeMapping: { date: 'string', int8: 'number', numeric: 'number', timestamptz: 'string' },
+  });
+  return format(source, { ...(await resolveConfig(TABLE_TYPES_PATH)), filepath: TABLE_TYPES_PATH });
+}
+
+export function readTableTypes(): Promise<string> {
+  return readFile(TABLE_TYPES_PATH, 'utf8');
+}

@@ -1,0 +1,17 @@
+import { writeFile } from 'node:fs/promises';
+import { createDatabase, createPool } from '../src/database/database.ts';
+import { migrateDatabase } from '../src/database/migrateDatabase.ts';
+import { createLogger } from '../src/logger.ts';
+import { createPostgresDatabase, dropPostgresDatabase, getDatabaseUrl } from './postgres.ts';
+import { generateTableTypes, TABLE_TYPES_PATH } from './tableTypes.ts';
+
+const databaseName = `coached_codegen_${process.pid}`;
+await createPostgresDatabase(databaseName);
+const pool = createPool(getDatabaseUrl(databaseName), createLogger('error'));
+try {
+  await migrateDatabase(pool);
+  await writeFile(TABLE_TYPES_PATH, await generateTableTypes(createDatabase(pool)));
+} finally {
+  await pool.end();
+  await dropPostgresDatabase(databaseName);
+}

@@ -1,0 +1,29 @@
+create type store as enum ('app_store', 'google_play');
+create type plan as enum ('monthly', 'annual');
+
+-- One row per verified store subscription, or per complimentary grant when `store` is null.
+create table subscriptions (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users on delete cascade,
+  store store,
+  purchase_id text,
+  plan plan,
+  is_trial boolean not null default false,
+  expires_at timestamptz(3),
+  unique (store, purchase_id),
+  check (store is null or (purchase_id, plan, expires_at) is not null)
+);
+create index on subscriptions (user_id);
+alter table subscriptions enable row level security;
+
+-- The user's longest-lasting subscription. It is active until `expires_at`, so expiry needs no write.
+create table entitlements (
+  user_id uuid primary key references users on delete cascade,
+  store store,
+  plan plan,
+  trial boolean not null,
+  expires_at timestamptz(3)
+);
+alter table entitlements enable row level security;
+grant select on entitlements to pg_database_owner;
+create policy read_own on entitlements for select using (user_id = (select current_user_id()));

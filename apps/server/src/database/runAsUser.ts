@@ -1,0 +1,44 @@
+import type { EntitlementTerm } from '@coached/domain/entitlement';
+import { toTimestamp, type Timestamp } from '@coached/domain/zonedTime';
+import { sql } from 'kysely';
+import { ApiError } from '../http/ApiError.ts';
+import type { Database } from './database.ts';
+
+export type Caller = {
+  userId: string;
+  /** The caller's own coach id. Null for a member. */
+  coachId: string | null;
+  /** The time zone of the profile, or UTC before onboarding. */
+  timezone: string;
+  entitlementTerm: EntitlementTerm | null;
+};
+
+type CallerRow = Omit<Caller, 'entitlementTerm'> & {
+  isSuspended: boolean;
+  hasEntitlement: boolean;
+  entitlementExpiresAt: Timestamp | null;
+};
+
+/** Runs `callback` in a transaction that is under row-level security as the user `authSubject`. */
+export function runAsUser<Result>(
+  database: Database,
+  { authSubject, nowMs }: { authSubject: string; nowMs: number },
+  callback: (transaction: Database, caller: Caller) => Result | Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    const { rows } =
+      await sql<CallerRow>`select * from begin_request(${authSubject}, ${toTimestamp(nowMs)})`.execute(
+        transaction,
+      );
+    const [row] = rows;
+    if (!row) {
+      throw new ApiError('unauthorized', 'the user of the access token does not exist');
+    }
+    if (row.isSuspended) {
+      throw new ApiError('account_suspended', `user ${row.userId} is suspended`);
+    }
+    const { userId, coachId, timezone } = row;
+    const entitlementTerm = row.hasEntitlement ? { expiresAt: row.entitlementExpiresAt } : null;
+    return callback(transaction, { userId, coachId, timezone, entitlementTerm });
+  });
+}

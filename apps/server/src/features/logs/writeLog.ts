@@ -1,0 +1,103 @@
+import type { StoredLog } from '@coached/api/endpoints/logs';
+import {
+  buildLog,
+  createWorkoutSnapshot,
+  isFutureLog,
+  type WorkoutSnapshot,
+} from '@coached/domain/buildLog';
+import { canSaveLog } from '@coached/domain/entitlement';
+import {
+  logInputSchema,
+  type LogChanges,
+  type LogInput,
+  type WorkoutLog,
+} from '@coached/domain/workoutLog';
+import type { Database } from '../../database/database.ts';
+import { lockMember } from '../../database/locks.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { parseInput } from '../../http/parseInput.ts';
+import { listMovementsByIds } from '../movements/queries.ts';
+import { getWorkout } from '../workouts/queries.ts';
+import type { LogContext } from './logChange.ts';
+import { deleteLogRow, findLog, isLogDeleted, upsertLog } from './queries.ts';
+import { updateRollups } from './updateRollups.ts';
+
+async function getWorkoutSnapshot(
+  transaction: Database,
+  workoutId: string,
+): Promise<WorkoutSnapshot> {
+  const workout = await getWorkout(transaction, workoutId);
+  const movementIds = workout.blocks.map(({ movementId }) => movementId);
+  return createWorkoutSnapshot(workout, await listMovementsByIds(transaction, movementIds));
+}
+
+async function storeLog(
+  context: LogContext,
+  log: WorkoutLog,
+  previousLog: StoredLog | null,
+): Promise<StoredLog> {
+  const { transaction, userId, entitlementTerm, nowMs } = context;
+  if (!canSaveLog(entitlementTerm, Date.parse(log.startedAt), nowMs)) {
+    throw new ApiError(
+      'subscription_required',
+      `user ${userId} had no entitlement at startedAt ${log.startedAt}`,
+    );
+  }
+  if (isFutureLog(log, nowMs)) {
+    throw new ApiError(
+      'invalid_input',
+      `body/startedAt is on ${log.localDate}, which is after today in ${log.timezone}`,
+    );
+  }
+  const storedLog = await upsertLog(transaction, userId, log);
+  await updateRollups(context, { previousLog, log: storedLog });
+  return storedLog;
+}
+
+/** A repeated `input.clientId` returns the stored log and changes nothing. */
+export async function saveLog(context: LogContext, input: LogInput): Promise<StoredLog> {
+  const { transaction, userId } = context;
+  await lockMember(transaction, userId);
+  const existingLog = await findLog(transaction, userId, input.clientId);
+  if (existingLog) {
+    return existingLog;
+  }
+  if (await isLogDeleted(transaction, userId, input.clientId)) {
+    throw new ApiError('log_deleted', `the log with clientId ${input.clientId} was deleted`);
+  }
+  const snapshot =
+    input.workoutId === null ? null : await getWorkoutSnapshot(transaction, input.workoutId);
+  return storeLog(context, buildLog(input, snapshot), null);
+}
+
+export async function editLog(
+  context: LogContext,
+  clientId: string,
+  changes: LogChanges,
+): Promise<StoredLog> {
+  const { transaction, userId } = context;
+  await lockMember(transaction, userId);
+  const previousLog = await findLog(transaction, userId, clientId);
+  if (!previousLog) {
+    throw new ApiError('not_found', `no log has clientId ${clientId}`);
+  }
+  const input = parseInput(logInputSchema, { ...previousLog, ...changes });
+  return storeLog(
+    context,
+    buildLog(input, input.kind === 'workout' ? previousLog : null),
+    previousLog,
+  );
+}
+
+/** Repeating a deletion succeeds and changes nothing. */
+export async function deleteLog(context: LogContext, clientId: string): Promise<void> {
+  const { transaction, userId } = context;
+  await lockMember(transaction, userId);
+  const previousLog = await findLog(transaction, userId, clientId);
+  if (previousLog) {
+    await deleteLogRow(transaction, previousLog);
+    await updateRollups(context, { previousLog, log: null });
+  } else if (!(await isLogDeleted(transaction, userId, clientId))) {
+    throw new ApiError('not_found', `no log has clientId ${clientId}`);
+  }
+}

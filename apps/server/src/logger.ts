@@ -1,0 +1,33 @@
+import type { FastifyRequest } from 'fastify';
+import {
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger as PinoLogger,
+} from 'pino';
+
+export type Logger = PinoLogger;
+
+const EMAIL_ADDRESS_PATTERN = /[\w.+'-]{1,64}@[\w-]+\.[\w.-]+/g;
+
+/** Omits the extra properties of database, SMTP and HTTP client errors, which hold user data. */
+function serializeError(error: unknown): unknown {
+  if (!(error instanceof Error)) {
+    return { type: typeof error };
+  }
+  return {
+    type: error.name,
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack?.replace(EMAIL_ADDRESS_PATTERN, '[email]'),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Logs the route pattern instead of the URL, and no client address. */
+function serializeRequest(request: FastifyRequest): unknown {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+}
