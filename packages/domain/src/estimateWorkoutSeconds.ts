@@ -14,12 +14,11 @@ const DEFAULT_SECONDS_PER_CALORIE = 4;
 /** Applies to a block without a quantity. */
 const DEFAULT_SET_SEC = 30;
 
+export type MainPart = Pick<WorkoutContent, 'level' | 'format' | 'formatParams' | 'blocks'>;
+
 type EstimateInput = {
   movementById: MovementById;
-  workout: Pick<
-    WorkoutContent,
-    'level' | 'format' | 'formatParams' | 'warmUpBlocks' | 'blocks' | 'coolDownBlocks'
-  >;
+  workout: MainPart & Pick<WorkoutContent, 'warmUpBlocks' | 'coolDownBlocks'>;
 };
 
 export function countSides({ isPerSide }: Pick<Block, 'isPerSide'>): number {
@@ -74,9 +73,9 @@ export function sumDrillSeconds(blocks: readonly TimedBlock[]): number {
 }
 
 /** Returns the time of the main part. The cap of a For Time workout or ladder does not limit it. */
-export function estimateMainSeconds({ movementById, workout }: EstimateInput): number {
-  const { blocks, level } = workout;
-  const { format, formatParams } = getWorkoutTiming(workout);
+export function estimateMainSeconds(mainPart: MainPart, movementById: MovementById): number {
+  const { blocks, level } = mainPart;
+  const { format, formatParams } = getWorkoutTiming(mainPart);
   switch (format) {
     case 'amrap':
       return formatParams.capSec;
@@ -100,10 +99,12 @@ export function estimateMainSeconds({ movementById, workout }: EstimateInput): n
 }
 
 /** Returns whole seconds, including the warm-up and the cool-down but not the countdowns. */
-export function estimateWorkoutSeconds(input: EstimateInput): number {
-  const { warmUpBlocks, coolDownBlocks } = input.workout;
+export function estimateWorkoutSeconds({ movementById, workout }: EstimateInput): number {
+  const { warmUpBlocks, coolDownBlocks } = workout;
   return Math.round(
-    sumDrillSeconds(warmUpBlocks) + estimateMainSeconds(input) + sumDrillSeconds(coolDownBlocks),
+    sumDrillSeconds(warmUpBlocks) +
+      estimateMainSeconds(workout, movementById) +
+      sumDrillSeconds(coolDownBlocks),
   );
 }
 
