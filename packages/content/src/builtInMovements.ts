@@ -4,6 +4,7 @@ import { barbellLegs } from './catalog/barbellLegs.ts';
 import { barbellUpperBody } from './catalog/barbellUpperBody.ts';
 import { bodyweightCardio } from './catalog/bodyweightCardio.ts';
 import { bodyweightCore } from './catalog/bodyweightCore.ts';
+import { bodyweightHinge } from './catalog/bodyweightHinge.ts';
 import { bodyweightLegs } from './catalog/bodyweightLegs.ts';
 import { bodyweightPull } from './catalog/bodyweightPull.ts';
 import { bodyweightPush } from './catalog/bodyweightPush.ts';
@@ -24,6 +25,7 @@ import { warmUpDrills } from './catalog/warmUpDrills.ts';
 
 export const builtInMovements: Movement[] = [
   ...bodyweightLegs,
+  ...bodyweightHinge,
   ...bodyweightPush,
   ...bodyweightPull,
   ...bodyweightCore,

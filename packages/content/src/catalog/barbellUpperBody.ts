@@ -91,7 +91,7 @@ export const barbellUpperBody = defineMovements('barbell', {
       secondsPerRep: 2.6,
       cues: [
         'Hinge until the bar hangs below your knees.',
-        'Pull it to your lower ribs.',
+        'Row it to the top of your stomach.',
         'Hold the same back angle for every rep.',
       ],
     },

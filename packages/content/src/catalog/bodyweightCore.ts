@@ -120,7 +120,7 @@ export const bodyweightCore = defineMovements('none', {
       sections: ['warm_up', 'main'],
       secondsPerRep: 2.8,
       cues: [
-        'Start on your hands and knees.',
+        'Kneel with your hands under your shoulders.',
         'Reach one arm and the opposite leg long, then change sides.',
         'Keep your hips level.',
       ],
@@ -189,7 +189,7 @@ export const bodyweightCore = defineMovements('none', {
       name: 'Flutter Kick',
       aliases: ['Scissor Kick'],
       level: 'intermediate',
-      variantGroupId: 'flutter_kick',
+      variantGroupId: 'hollow',
       focusTags: ['core'],
       avoidTags: [],
       secondsPerRep: 0.6,

@@ -27,7 +27,7 @@ export const dumbbellCore = defineMovements('dumbbell', {
       avoidTags: [],
       secondsPerRep: 2.6,
       cues: [
-        'Lie down and hold one dumbbell over your chest.',
+        'Lie with your knees up and one dumbbell over your chest.',
         'Straighten one leg at a time just above the floor.',
         'Keep the dumbbell still and your back flat.',
       ],
@@ -122,7 +122,7 @@ export const dumbbellCore = defineMovements('dumbbell', {
       isPerSide: true,
       isTimed: true,
       cues: [
-        'Hold one dumbbell at your side.',
+        'Let one dumbbell hang clear of your thigh.',
         'March slowly, lifting each knee to hip height.',
         'Keep your shoulders level.',
       ],

@@ -98,7 +98,7 @@ export const dumbbellLegs = defineMovements('dumbbell', {
       cues: [
         'Hold one dumbbell at your chest.',
         'Sit into one hip and keep the other leg straight.',
-        'Push back to the middle and change sides.',
+        'Drive off the bent leg and change sides.',
       ],
     },
   ],

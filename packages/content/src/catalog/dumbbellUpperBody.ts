@@ -217,7 +217,7 @@ export const dumbbellUpperBody = defineMovements('dumbbell', {
       ],
       level: 'intermediate',
       variantGroupId: 'high_pull',
-      focusTags: ['upper', 'full_body', 'conditioning'],
+      focusTags: ['full_body', 'upper', 'conditioning'],
       avoidTags: [],
       secondsPerRep: 2.2,
       cues: [

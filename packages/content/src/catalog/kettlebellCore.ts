@@ -121,7 +121,7 @@ export const kettlebellCore = defineMovements('kettlebell', {
       avoidTags: [],
       isTimed: true,
       cues: [
-        'Hold the kettlebell by the horns at your chest.',
+        'Keep the kettlebell close, just under your chin.',
         'Lift each knee to hip height in turn.',
         'Stay tall instead of leaning back.',
       ],

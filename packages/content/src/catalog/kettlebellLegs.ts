@@ -75,7 +75,7 @@ export const kettlebellLegs = defineMovements('kettlebell', {
       secondsPerRep: 2.8,
       cues: [
         'Hold the kettlebell tight to your chest.',
-        'Step back and hover the knee above the floor.',
+        'Take a long step back and lower straight down.',
         'Stay upright and change legs each rep.',
       ],
     },
@@ -152,7 +152,7 @@ export const kettlebellLegs = defineMovements('kettlebell', {
       cues: [
         'Drive the kettlebell up with your hips.',
         'Guide it overhead until your arms are by your ears.',
-        'Keep your ribs down at the top.',
+        'Brace at the top so your back does not arch.',
       ],
     },
     {

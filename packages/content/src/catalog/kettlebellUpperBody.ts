@@ -12,7 +12,7 @@ export const kettlebellUpperBody = defineMovements('kettlebell', {
       avoidTags: ['overhead'],
       secondsPerRep: 2.4,
       cues: [
-        'Hold the kettlebell by the horns at your chest.',
+        'Grip the horns with your elbows tucked in.',
         'Press it overhead, moving your head out of the way.',
         'Keep your glutes tight and your ribs down.',
       ],

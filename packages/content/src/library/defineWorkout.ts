@@ -1,13 +1,13 @@
 import { estimateWorkoutMinutes } from '@coached/domain/estimateWorkoutSeconds';
-import { indexMovements } from '@coached/domain/movement';
-import type { Block, TimedBlock, Workout, WorkoutContent } from '@coached/domain/workout';
+import { createBlock } from '@coached/domain/generator/prescribeBlock';
+import { createDrillBlock } from '@coached/domain/generator/selectDrills';
+import { indexMovements, type Movement } from '@coached/domain/movement';
+import type { Block, Workout, WorkoutContent } from '@coached/domain/workout';
 import { v5 as createUuidV5 } from 'uuid';
 import { builtInMovements } from '../builtInMovements.ts';
-import { getMovementId } from '../getMovementId.ts';
 
 /** Logs and records refer to the derived ids, so this value must never change. */
 const WORKOUT_NAMESPACE = 'b4a9e0d7-35c1-4f68-8d2a-91c7f05e6a43';
-const DRILL_SEC = 60;
 
 type BlockDefinition = Omit<Block, 'movementId' | 'isPerSide'> & { slug: string };
 
@@ -24,31 +24,26 @@ export type WorkoutDefinition = Omit<
 };
 
 const movementById = indexMovements(builtInMovements);
+const movementBySlug = new Map(builtInMovements.map((movement) => [movement.demoSlug, movement]));
 
-function createBlock({ slug, ...prescription }: BlockDefinition): Block {
-  const movement = movementById.get(getMovementId(slug));
+function getMovement(slug: string): Movement {
+  const movement = movementBySlug.get(slug);
   if (!movement) {
     throw new Error(`no built-in movement has the slug "${slug}"`);
   }
-  return {
-    movementId: movement.id,
-    ...prescription,
-    ...(movement.isPerSide && { isPerSide: true }),
-  };
-}
-
-function createDrillBlock(slug: string): TimedBlock {
-  const block = createBlock({ slug });
-  return { ...block, seconds: block.isPerSide ? DRILL_SEC / 2 : DRILL_SEC };
+  return movement;
 }
 
 export function defineWorkout(definition: WorkoutDefinition): Workout {
   const { slug, warmUp, blocks, coolDown, ...fields } = definition;
   const workout = {
     ...fields,
-    warmUpBlocks: warmUp.map(createDrillBlock),
-    blocks: blocks.map(createBlock),
-    coolDownBlocks: coolDown.map(createDrillBlock),
+    warmUpBlocks: warmUp.map(getMovement).map(createDrillBlock),
+    blocks: blocks.map(({ slug: movementSlug, ...prescription }) => ({
+      ...createBlock(getMovement(movementSlug), fields.format),
+      ...prescription,
+    })),
+    coolDownBlocks: coolDown.map(getMovement).map(createDrillBlock),
   };
   return {
     id: createUuidV5(slug, WORKOUT_NAMESPACE),

@@ -51,7 +51,7 @@ export const fullBodyBeginner: WorkoutDefinition[] = [
     setup: 'dumbbell',
     format: 'amrap',
     formatParams: { capSec: 840 },
-    warmUp: ['step-jack', 'arm-swing', 'good-morning', 'air-squat'],
+    warmUp: ['step-jack', 'arm-swing', 'good-morning', 'half-squat'],
     blocks: [
       { slug: 'dumbbell-goblet-squat', reps: 8, loadKg: 10, scaledLoadKg: 6 },
       { slug: 'dumbbell-floor-press', reps: 8, loadKg: 8, scaledLoadKg: 5 },
@@ -69,7 +69,7 @@ export const fullBodyBeginner: WorkoutDefinition[] = [
     level: 'beginner',
     setup: 'kettlebell',
     format: 'for_time',
-    formatParams: { rounds: 4 },
+    formatParams: { rounds: 4, capSec: 900 },
     warmUp: ['march-in-place', 'hip-circle', 'arm-circle', 'glute-bridge'],
     blocks: [
       { slug: 'kettlebell-deadlift', reps: 10, loadKg: 16, scaledLoadKg: 12 },
@@ -89,7 +89,7 @@ export const fullBodyBeginner: WorkoutDefinition[] = [
     setup: 'gym',
     format: 'emom',
     formatParams: { intervalSec: 60, rounds: 24 },
-    warmUp: ['jumping-jack', 'arm-circle', 'good-morning', 'air-squat'],
+    warmUp: ['jumping-jack', 'arm-circle', 'good-morning', 'half-squat'],
     blocks: [
       { slug: 'row', distanceMeters: 100 },
       { slug: 'deadlift', reps: 6, loadKg: 40, scaledLoadKg: 25 },

@@ -30,8 +30,8 @@ export const fullBodyIntermediate: WorkoutDefinition[] = [
     level: 'intermediate',
     setup: 'home',
     format: 'for_time',
-    formatParams: { rounds: 5 },
-    warmUp: ['butt-kick', 'arm-swing', 'inchworm', 'air-squat'],
+    formatParams: { rounds: 5, capSec: 1620 },
+    warmUp: ['butt-kick', 'arm-swing', 'inchworm', 'half-squat'],
     blocks: [
       { slug: 'backpack-deadlift', reps: 15 },
       { slug: 'backpack-overhead-press', reps: 10 },
@@ -50,8 +50,8 @@ export const fullBodyIntermediate: WorkoutDefinition[] = [
     level: 'intermediate',
     setup: 'dumbbell',
     format: 'ladder',
-    formatParams: { ladderStart: 15, ladderStep: -3, ladderEnd: 6 },
-    warmUp: ['jumping-jack', 'inchworm', 'good-morning', 'air-squat'],
+    formatParams: { ladderStart: 15, ladderStep: -3, ladderEnd: 6, capSec: 900 },
+    warmUp: ['jumping-jack', 'inchworm', 'good-morning', 'half-squat'],
     blocks: [
       { slug: 'dumbbell-deadlift', loadKg: 15, scaledLoadKg: 10 },
       { slug: 'dumbbell-bent-over-row', loadKg: 15, scaledLoadKg: 10 },
@@ -69,7 +69,7 @@ export const fullBodyIntermediate: WorkoutDefinition[] = [
     level: 'intermediate',
     setup: 'kettlebell',
     format: 'ladder',
-    formatParams: { ladderStart: 10, ladderStep: -1, ladderEnd: 6 },
+    formatParams: { ladderStart: 10, ladderStep: -1, ladderEnd: 6, capSec: 1080 },
     warmUp: ['step-jack', 'hip-circle', 'arm-circle', 'good-morning'],
     blocks: [
       { slug: 'kettlebell-clean', loadKg: 16, scaledLoadKg: 12 },
@@ -95,7 +95,7 @@ export const fullBodyIntermediate: WorkoutDefinition[] = [
       'inchworm',
       'worlds-greatest-stretch',
       'good-morning',
-      'air-squat',
+      'half-squat',
     ],
     blocks: [
       { slug: 'row' },

@@ -1,0 +1,111 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const conditioningAdvanced: WorkoutDefinition[] = [
+  {
+    slug: 'five-kilometers-interrupted',
+    title: 'Five Kilometers, Interrupted',
+    description:
+      'Practice running on heavy legs. Give yourself the first hundred meters of each kilometer to recover, then return to a firm pace.',
+    focus: 'conditioning',
+    level: 'advanced',
+    setup: 'bodyweight',
+    format: 'for_time',
+    formatParams: { rounds: 5, capSec: 3120 },
+    warmUp: ['march-in-place', 'leg-swing', 'worlds-greatest-stretch', 'knee-hug', 'butt-kick'],
+    blocks: [
+      { slug: 'run', distanceMeters: 1000 },
+      { slug: 'burpee', reps: 12 },
+      { slug: 'jumping-lunge', reps: 16 },
+      { slug: 'v-up', reps: 15 },
+    ],
+    coolDown: [
+      'standing-quad-stretch',
+      'downward-dog',
+      'kneeling-hip-flexor-stretch',
+      'figure-four-stretch',
+    ],
+  },
+  {
+    slug: 'no-room-to-run',
+    title: 'No Room to Run',
+    description:
+      "A track session's worth of breathing on one patch of floor. Sprint the unloaded stations and keep moving through the backpack ones.",
+    focus: 'conditioning',
+    level: 'advanced',
+    setup: 'home',
+    format: 'circuit',
+    formatParams: { rounds: 4, workSec: 45, restSec: 15 },
+    warmUp: ['march-in-place', 'leg-swing', 'inchworm', 'jumping-jack'],
+    blocks: [
+      { slug: 'burpee' },
+      { slug: 'backpack-squat' },
+      { slug: 'mountain-climber' },
+      { slug: 'backpack-row' },
+      { slug: 'jumping-lunge' },
+      { slug: 'backpack-overhead-press' },
+    ],
+    coolDown: ['standing-quad-stretch', 'downward-dog'],
+  },
+  {
+    slug: 'short-fuse',
+    title: 'Short Fuse',
+    description:
+      'Two movements and no reason to pace. Choose dumbbells that let you do the twenty-one in two sets at most, and walk around afterwards before you stretch.',
+    focus: 'conditioning',
+    level: 'advanced',
+    setup: 'dumbbell',
+    format: 'ladder',
+    formatParams: { ladderStart: 21, ladderStep: -6, ladderEnd: 9, capSec: 480 },
+    warmUp: ['step-jack', 'inchworm', 'worlds-greatest-stretch', 'half-squat', 'jumping-jack'],
+    blocks: [
+      { slug: 'dumbbell-thruster', loadKg: 17.5, scaledLoadKg: 10 },
+      { slug: 'squat-thrust' },
+    ],
+    coolDown: ['standing-quad-stretch', 'childs-pose'],
+  },
+  {
+    slug: 'snatch-weather',
+    title: 'Snatch Weather',
+    description:
+      'Take the kettlebell outside and run out and back from it. Loosen your grip at the top of each snatch to save your hands.',
+    focus: 'conditioning',
+    level: 'advanced',
+    setup: 'kettlebell',
+    format: 'amrap',
+    formatParams: { capSec: 1200 },
+    warmUp: ['step-jack', 'arm-circle', 'worlds-greatest-stretch', 'good-morning'],
+    blocks: [
+      { slug: 'kettlebell-snatch', reps: 8, loadKg: 20, scaledLoadKg: 12 },
+      { slug: 'run', distanceMeters: 200 },
+      { slug: 'goblet-squat', reps: 15, loadKg: 20, scaledLoadKg: 12 },
+      { slug: 'squat-thrust', reps: 10 },
+    ],
+    coolDown: ['standing-forward-fold', 'childs-pose'],
+  },
+  {
+    slug: 'redline',
+    title: 'Redline',
+    description:
+      'Five hard intervals with one minute to recover. Row just below a sprint so that you can pick the bar up right away.',
+    focus: 'conditioning',
+    level: 'advanced',
+    setup: 'gym',
+    format: 'for_time',
+    formatParams: { rounds: 5, restSec: 60, capSec: 1860 },
+    warmUp: [
+      'step-jack',
+      'arm-circle',
+      'inchworm',
+      'worlds-greatest-stretch',
+      'half-squat',
+      'butt-kick',
+    ],
+    blocks: [
+      { slug: 'row', calorieCount: 20 },
+      { slug: 'thruster', reps: 12, loadKg: 42.5, scaledLoadKg: 30 },
+      { slug: 'pull-up', reps: 12 },
+      { slug: 'double-under', seconds: 40 },
+    ],
+    coolDown: ['downward-dog', 'standing-quad-stretch', 'cross-body-shoulder-stretch'],
+  },
+];

@@ -1,0 +1,96 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const coreBeginner: WorkoutDefinition[] = [
+  {
+    slug: 'steady-middle',
+    title: 'Steady Middle',
+    description:
+      'Your only job is to keep your spine still while everything else moves. Put your knees down in the planks whenever your hips start to sag.',
+    focus: 'core',
+    level: 'beginner',
+    setup: 'bodyweight',
+    format: 'circuit',
+    formatParams: { rounds: 2, workSec: 30, restSec: 30 },
+    warmUp: ['cat-cow', 'torso-twist'],
+    blocks: [{ slug: 'dead-bug' }, { slug: 'plank' }, { slug: 'bird-dog' }, { slug: 'side-plank' }],
+    coolDown: [],
+  },
+  {
+    slug: 'edge-of-your-seat',
+    title: 'Edge of Your Seat',
+    description:
+      'Short enough to fit in before a show starts. Breathe out on the effort, and count three smooth rounds as a win.',
+    focus: 'core',
+    level: 'beginner',
+    setup: 'home',
+    format: 'amrap',
+    formatParams: { capSec: 600 },
+    warmUp: ['march-in-place', 'torso-twist', 'hip-circle'],
+    blocks: [
+      { slug: 'seated-knee-tuck', reps: 8 },
+      { slug: 'backpack-bear-hug-carry', seconds: 30 },
+      { slug: 'backpack-russian-twist', reps: 12 },
+      { slug: 'bird-dog', reps: 8 },
+    ],
+    coolDown: ['sphinx-stretch', 'supine-spinal-twist'],
+  },
+  {
+    slug: 'one-dumbbell-core',
+    title: 'One Dumbbell Core',
+    description:
+      'Bend, turn and resist, with not a sit-up in sight. A light dumbbell moved slowly does more here than a heavy one moved fast.',
+    focus: 'core',
+    level: 'beginner',
+    setup: 'dumbbell',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 15 },
+    warmUp: ['march-in-place', 'cat-cow', 'torso-twist'],
+    blocks: [
+      { slug: 'dumbbell-dead-bug', reps: 8, loadKg: 5, scaledLoadKg: 3 },
+      { slug: 'dumbbell-suitcase-march', seconds: 15, loadKg: 12, scaledLoadKg: 8 },
+      { slug: 'dumbbell-woodchop', reps: 5, loadKg: 5, scaledLoadKg: 3 },
+      { slug: 'plank', seconds: 30 },
+      { slug: 'dumbbell-side-bend', reps: 5, loadKg: 10, scaledLoadKg: 6 },
+    ],
+    coolDown: ['sphinx-stretch', 'childs-pose'],
+  },
+  {
+    slug: 'in-orbit',
+    title: 'In Orbit',
+    description:
+      'The kettlebell travels around you while you stay perfectly still. Clear some space, and dry your hands before you pass it behind your back.',
+    focus: 'core',
+    level: 'beginner',
+    setup: 'kettlebell',
+    format: 'circuit',
+    formatParams: { rounds: 3, workSec: 30, restSec: 30 },
+    warmUp: ['march-in-place', 'arm-circle', 'hip-circle'],
+    blocks: [
+      { slug: 'kettlebell-around-the-world', loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-halo', loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-goblet-march', loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-dead-bug', loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'plank' },
+    ],
+    coolDown: ['supine-spinal-twist', 'childs-pose'],
+  },
+  {
+    slug: 'hang-and-carry',
+    title: 'Hang and Carry',
+    description:
+      'Trains your grip along with your trunk. Come to a dead stop between knee raises, and walk the carries as if balancing a book on your head.',
+    focus: 'core',
+    level: 'beginner',
+    setup: 'gym',
+    format: 'for_time',
+    formatParams: { rounds: 4, restSec: 30, capSec: 1020 },
+    warmUp: ['march-in-place', 'arm-circle', 'cat-cow'],
+    blocks: [
+      { slug: 'hanging-knee-raise', reps: 6 },
+      { slug: 'farmers-carry', distanceMeters: 40, loadKg: 16, scaledLoadKg: 10 },
+      { slug: 'dumbbell-russian-twist', reps: 12, loadKg: 5, scaledLoadKg: 3 },
+      { slug: 'plank', seconds: 30 },
+    ],
+    coolDown: ['sphinx-stretch', 'childs-pose'],
+  },
+];

@@ -1,0 +1,100 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const lowerAdvanced: WorkoutDefinition[] = [
+  {
+    slug: 'one-leg-at-a-time',
+    title: 'One Leg at a Time',
+    description:
+      'No rep here lets your stronger leg cover for the other. Keep a hand near the wall for the late pistols, and never bounce out of the bottom.',
+    focus: 'lower',
+    level: 'advanced',
+    setup: 'bodyweight',
+    format: 'for_time',
+    formatParams: { rounds: 5, capSec: 1440 },
+    warmUp: ['march-in-place', 'leg-swing', 'deep-squat-hold', 'butt-kick'],
+    blocks: [
+      { slug: 'pistol', reps: 12 },
+      { slug: 'single-leg-glute-bridge', reps: 10 },
+      { slug: 'jumping-lunge', reps: 20 },
+      { slug: 'single-leg-deadlift', reps: 8 },
+    ],
+    coolDown: ['standing-quad-stretch', 'figure-four-stretch'],
+  },
+  {
+    slug: 'bulgarian-holiday',
+    title: 'Bulgarian Holiday',
+    description:
+      'Six visits to the split squat, and the wall sit makes sure you never arrive fresh. Wear the backpack for them if the opening pass feels comfortable.',
+    focus: 'lower',
+    level: 'advanced',
+    setup: 'home',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 30 },
+    warmUp: ['march-in-place', 'leg-swing', 'worlds-greatest-stretch', 'half-squat', 'butt-kick'],
+    blocks: [
+      { slug: 'bulgarian-split-squat', reps: 7 },
+      { slug: 'backpack-deadlift', reps: 15 },
+      { slug: 'jump-squat', reps: 15 },
+      { slug: 'feet-elevated-glute-bridge', reps: 15 },
+      { slug: 'wall-sit', seconds: 45 },
+    ],
+    coolDown: ['kneeling-hip-flexor-stretch', 'standing-quad-stretch', 'figure-four-stretch'],
+  },
+  {
+    slug: 'lift-then-leap',
+    title: 'Lift, Then Leap',
+    description:
+      'Loaded lifts are paired with jumps that use the same muscles. Go for distance on the jumps and reset between them, instead of chasing reps.',
+    focus: 'lower',
+    level: 'advanced',
+    setup: 'dumbbell',
+    format: 'circuit',
+    formatParams: { rounds: 5, workSec: 45, restSec: 15 },
+    warmUp: ['step-jack', 'leg-swing', 'worlds-greatest-stretch', 'half-squat', 'butt-kick'],
+    blocks: [
+      { slug: 'dumbbell-front-squat', loadKg: 20, scaledLoadKg: 12.5 },
+      { slug: 'skater-jump' },
+      { slug: 'dumbbell-romanian-deadlift', loadKg: 20, scaledLoadKg: 12.5 },
+      { slug: 'broad-jump' },
+      { slug: 'dumbbell-lateral-lunge', loadKg: 20, scaledLoadKg: 12.5 },
+      { slug: 'dumbbell-glute-bridge', loadKg: 30, scaledLoadKg: 20 },
+    ],
+    coolDown: ['standing-quad-stretch', 'standing-forward-fold', 'figure-four-stretch'],
+  },
+  {
+    slug: 'hundred-swings',
+    title: 'Hundred Swings',
+    description:
+      'Five sets of twenty, ideally unbroken. Lower the swing to chest height if your back starts to arch at the top.',
+    focus: 'lower',
+    level: 'advanced',
+    setup: 'kettlebell',
+    format: 'for_time',
+    formatParams: { rounds: 5, capSec: 900 },
+    warmUp: ['step-jack', 'hip-circle', 'worlds-greatest-stretch', 'half-squat'],
+    blocks: [
+      { slug: 'american-kettlebell-swing', reps: 20, loadKg: 24, scaledLoadKg: 16 },
+      { slug: 'kettlebell-front-rack-squat', reps: 6, loadKg: 24, scaledLoadKg: 16 },
+      { slug: 'jumping-lunge', reps: 16 },
+    ],
+    coolDown: ['standing-forward-fold', 'kneeling-hip-flexor-stretch'],
+  },
+  {
+    slug: 'iron-and-air',
+    title: 'Iron and Air',
+    description:
+      'Pick a deadlift you could do twenty-five times when fresh, and build up to it first. Step down from every box jump.',
+    focus: 'lower',
+    level: 'advanced',
+    setup: 'gym',
+    format: 'ladder',
+    formatParams: { ladderStart: 21, ladderStep: -6, ladderEnd: 9, capSec: 720 },
+    warmUp: ['march-in-place', 'leg-swing', 'inchworm', 'half-squat', 'butt-kick'],
+    blocks: [
+      { slug: 'deadlift', loadKg: 85, scaledLoadKg: 57.5 },
+      { slug: 'box-jump' },
+      { slug: 'wall-ball', loadKg: 9, scaledLoadKg: 6 },
+    ],
+    coolDown: ['standing-forward-fold', 'figure-four-stretch', 'supine-spinal-twist'],
+  },
+];

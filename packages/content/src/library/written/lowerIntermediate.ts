@@ -1,0 +1,113 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const lowerIntermediate: WorkoutDefinition[] = [
+  {
+    slug: 'spring-loaded',
+    title: 'Spring Loaded',
+    description:
+      'Jumps for power and single-leg work for balance. When your landings get loud, make the jumps smaller.',
+    focus: 'lower',
+    level: 'intermediate',
+    setup: 'bodyweight',
+    format: 'circuit',
+    formatParams: { rounds: 4, workSec: 40, restSec: 20 },
+    warmUp: ['march-in-place', 'leg-swing', 'half-squat', 'butt-kick'],
+    blocks: [
+      { slug: 'jump-squat' },
+      { slug: 'single-leg-deadlift' },
+      { slug: 'lateral-lunge' },
+      { slug: 'single-leg-glute-bridge' },
+      { slug: 'skater-jump' },
+      { slug: 'wall-sit' },
+    ],
+    coolDown: ['standing-quad-stretch', 'figure-four-stretch'],
+  },
+  {
+    slug: 'top-floor-no-elevator',
+    title: 'Top Floor, No Elevator',
+    description:
+      'Twenty minutes of steady climbing. Use the bottom stair if your chair wobbles at all, and aim for five rounds.',
+    focus: 'lower',
+    level: 'intermediate',
+    setup: 'home',
+    format: 'amrap',
+    formatParams: { capSec: 1200 },
+    warmUp: ['march-in-place', 'leg-swing', 'worlds-greatest-stretch'],
+    blocks: [
+      { slug: 'chair-step-up', reps: 14 },
+      { slug: 'backpack-deadlift', reps: 15 },
+      { slug: 'bulgarian-split-squat', reps: 6 },
+      { slug: 'feet-elevated-glute-bridge', reps: 12 },
+    ],
+    coolDown: ['kneeling-hip-flexor-stretch', 'standing-forward-fold'],
+  },
+  {
+    slug: 'heavy-groceries',
+    title: 'Heavy Groceries',
+    description:
+      'Try to finish each round without putting the dumbbells down until the swings. Your legs do the work, but your hands will have an opinion.',
+    focus: 'lower',
+    level: 'intermediate',
+    setup: 'dumbbell',
+    format: 'for_time',
+    formatParams: { rounds: 4, restSec: 60, capSec: 1260 },
+    warmUp: ['step-jack', 'leg-swing', 'hip-circle', 'half-squat'],
+    blocks: [
+      { slug: 'dumbbell-front-squat', reps: 10, loadKg: 16, scaledLoadKg: 10 },
+      { slug: 'dumbbell-romanian-deadlift', reps: 12, loadKg: 16, scaledLoadKg: 10 },
+      { slug: 'dumbbell-reverse-lunge', reps: 12, loadKg: 16, scaledLoadKg: 10 },
+      { slug: 'dumbbell-swing', reps: 15, loadKg: 16, scaledLoadKg: 10 },
+    ],
+    coolDown: ['standing-quad-stretch', 'figure-four-stretch'],
+  },
+  {
+    slug: 'goblet-staircase',
+    title: 'Goblet Staircase',
+    description:
+      'This ladder goes up, so the easy rungs come first. Hold back until the round of twelve: over half of the reps are still to come.',
+    focus: 'lower',
+    level: 'intermediate',
+    setup: 'kettlebell',
+    format: 'ladder',
+    formatParams: { ladderStart: 6, ladderStep: 2, ladderEnd: 14, capSec: 780 },
+    warmUp: ['march-in-place', 'hip-circle', 'deep-squat-hold', 'half-squat'],
+    blocks: [
+      { slug: 'goblet-squat', loadKg: 20, scaledLoadKg: 12 },
+      { slug: 'kettlebell-swing', loadKg: 20, scaledLoadKg: 12 },
+      { slug: 'kettlebell-goblet-reverse-lunge', loadKg: 20, scaledLoadKg: 12 },
+    ],
+    coolDown: ['kneeling-hip-flexor-stretch', 'standing-forward-fold'],
+  },
+  {
+    slug: 'squat-day',
+    title: 'Squat Day',
+    description:
+      'The back squat leads, and everything after it supports it. Add weight on each of the four passes, ending at the listed load only if your depth holds.',
+    focus: 'lower',
+    level: 'intermediate',
+    setup: 'gym',
+    format: 'emom',
+    formatParams: { intervalSec: 120, rounds: 20 },
+    warmUp: [
+      'march-in-place',
+      'leg-swing',
+      'worlds-greatest-stretch',
+      'deep-squat-hold',
+      'half-squat',
+      'butt-kick',
+    ],
+    blocks: [
+      { slug: 'back-squat', reps: 6, loadKg: 70, scaledLoadKg: 45 },
+      { slug: 'romanian-deadlift', reps: 8, loadKg: 60, scaledLoadKg: 40 },
+      { slug: 'dumbbell-reverse-lunge', reps: 10, loadKg: 16, scaledLoadKg: 10 },
+      { slug: 'barbell-hip-thrust', reps: 10, loadKg: 70, scaledLoadKg: 50 },
+      { slug: 'calf-raise', reps: 15 },
+    ],
+    coolDown: [
+      'kneeling-hip-flexor-stretch',
+      'standing-forward-fold',
+      'figure-four-stretch',
+      'supine-spinal-twist',
+    ],
+  },
+];

@@ -1,0 +1,102 @@
+import type { WorkoutDefinition } from '../defineWorkout.ts';
+
+export const upperBeginner: WorkoutDefinition[] = [
+  {
+    slug: 'wall-and-floor',
+    title: 'Wall and Floor',
+    description:
+      'Two movements at the wall, then two on the floor. Step your feet farther from the wall when thirty seconds starts to feel easy.',
+    focus: 'upper',
+    level: 'beginner',
+    setup: 'bodyweight',
+    format: 'circuit',
+    formatParams: { rounds: 3, workSec: 30, restSec: 30 },
+    warmUp: ['march-in-place', 'arm-circle'],
+    blocks: [
+      { slug: 'wall-push-up' },
+      { slug: 'wall-elbow-row' },
+      { slug: 'plank-shoulder-tap' },
+      { slug: 'prone-y-raise' },
+    ],
+    coolDown: ['standing-chest-stretch'],
+  },
+  {
+    slug: 'desk-break',
+    title: 'Desk Break',
+    description:
+      'Ten minutes to undo a morning at the keyboard, with no need to change clothes. Use a chair without wheels.',
+    focus: 'upper',
+    level: 'beginner',
+    setup: 'home',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 8 },
+    warmUp: ['shoulder-roll', 'arm-swing'],
+    blocks: [
+      { slug: 'incline-push-up', reps: 8 },
+      { slug: 'backpack-row', reps: 10 },
+      { slug: 'backpack-overhead-press', reps: 8 },
+      { slug: 'wall-slide', reps: 6 },
+    ],
+    coolDown: [],
+  },
+  {
+    slug: 'push-pull-repeat',
+    title: 'Push, Pull, Repeat',
+    description:
+      'Pushes and pulls take turns, so one side of your arms rests while the other works. Go heavier next time if the fourth pass feels like the first.',
+    focus: 'upper',
+    level: 'beginner',
+    setup: 'dumbbell',
+    format: 'emom',
+    formatParams: { intervalSec: 60, rounds: 24 },
+    warmUp: ['march-in-place', 'arm-circle', 'arm-swing', 'wall-slide'],
+    blocks: [
+      { slug: 'dumbbell-floor-press', reps: 8, loadKg: 10, scaledLoadKg: 5 },
+      { slug: 'single-arm-dumbbell-row', reps: 5, loadKg: 12, scaledLoadKg: 8 },
+      { slug: 'dumbbell-shoulder-press', reps: 8, loadKg: 7, scaledLoadKg: 4 },
+      { slug: 'dumbbell-reverse-fly', reps: 8, loadKg: 3, scaledLoadKg: 2 },
+      { slug: 'dumbbell-triceps-kickback', reps: 10, loadKg: 4, scaledLoadKg: 2 },
+      { slug: 'dumbbell-biceps-curl', reps: 8, loadKg: 7, scaledLoadKg: 4 },
+    ],
+    coolDown: ['cross-body-shoulder-stretch', 'standing-chest-stretch'],
+  },
+  {
+    slug: 'by-the-horns',
+    title: 'By the Horns',
+    description:
+      'A light kettlebell and a two-handed grip, all done standing. Set it down and shake out your arms after every round.',
+    focus: 'upper',
+    level: 'beginner',
+    setup: 'kettlebell',
+    format: 'amrap',
+    formatParams: { capSec: 720 },
+    warmUp: ['step-jack', 'arm-circle', 'shoulder-roll'],
+    blocks: [
+      { slug: 'kettlebell-two-hand-press', reps: 8, loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-bent-over-row', reps: 10, loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-halo', reps: 6, loadKg: 8, scaledLoadKg: 6 },
+      { slug: 'kettlebell-curl', reps: 8, loadKg: 8, scaledLoadKg: 6 },
+    ],
+    coolDown: ['cross-body-shoulder-stretch'],
+  },
+  {
+    slug: 'road-to-the-first-pull-up',
+    title: 'Road to the First Pull-Up',
+    description:
+      'Grip, shoulder blades and rowing strength are what a pull-up is made of. Use a box to reach the bar, and step down instead of dropping.',
+    focus: 'upper',
+    level: 'beginner',
+    setup: 'gym',
+    format: 'emom',
+    formatParams: { intervalSec: 90, rounds: 20 },
+    warmUp: ['step-jack', 'arm-circle', 'cat-cow', 'wall-slide'],
+    blocks: [
+      { slug: 'scapular-pull-up', reps: 6 },
+      { slug: 'dumbbell-floor-press', reps: 8, loadKg: 10, scaledLoadKg: 6 },
+      { slug: 'dumbbell-bent-over-row', reps: 8, loadKg: 10, scaledLoadKg: 6 },
+      { slug: 'incline-push-up', reps: 8 },
+      { slug: 'hanging-knee-raise', reps: 6 },
+    ],
+    coolDown: ['childs-pose', 'cross-body-shoulder-stretch'],
+  },
+];
