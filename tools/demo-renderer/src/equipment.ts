@@ -2,11 +2,14 @@ import type { FloorPoint } from './pose.ts';
 
 export type HandHold = 'left' | 'right' | 'both';
 
-/** `both` holds a head in each hand, `goblet` is parallel to the spine, `cupped` to the forearms. */
-export type DumbbellHold = HandHold | 'goblet' | 'cupped';
+/**
+ * `both` holds a head in each hand, `goblet` is parallel to the spine, `cupped` to the forearms.
+ * `alternating` follows `gripWeight`. `floor` is parallel to x, at `dumbbellPosition`.
+ */
+export type DumbbellHold = HandHold | 'goblet' | 'cupped' | 'alternating' | 'floor';
 
 /** `goblet` holds the sides of the handle, with the bell toward the pelvis. */
-export type KettlebellHold = HandHold | 'goblet';
+export type KettlebellHold = HandHold | 'goblet' | 'alternating';
 
 /** A `HandHold` suspends it by the top handle. `sides` holds it between the hands. */
 export type BackpackHold = HandHold | 'sides' | 'back' | 'chest';

@@ -53,9 +53,13 @@ export type HandPose = HandTarget & {
   fingerExtension?: number;
   /** 0 is pronated, 90 neutral and 180 supinated. */
   wristRotationDeg?: number;
+  /** Bends the wrist back, as in a barbell front rack. */
+  wristExtensionDeg?: number;
+  /** 1 holds an `alternating` load. Change it only while the hands are together. */
+  gripWeight?: number;
   /** Rotation of the held dumbbell, kettlebell or backpack about the grip. */
   loadTiltDeg?: number;
-  /** 0 aligns a kettlebell with the forearm and 1 points it straight down. */
+  /** 0 aligns the load with the hand. 1 points a kettlebell straight down and levels a dumbbell. */
   gravityAlignment?: number;
   shoulderElevationCm?: number;
   shoulderProtractionCm?: number;
@@ -84,6 +88,8 @@ export type Pose = {
   neckRotationDeg?: number;
   /** Center of the ball while it is out of the hands. */
   ballPosition?: Point;
+  /** Center of a dumbbell whose hold is `floor`. */
+  dumbbellPosition?: Point;
   feet?: FootPose;
   leftFoot?: FootPose;
   rightFoot?: FootPose;

@@ -1,6 +1,7 @@
 import { MathUtils, type Quaternion, Vector3 } from 'three';
 import type { HandPose } from '../pose.ts';
 import { type ContactChannels, findActiveContact } from './contacts.ts';
+import { extendWrist } from './extendWrist.ts';
 import { type Arm, BONE_LENGTHS_CM, type Trunk } from './skeleton.ts';
 import { calculateReachCm, solveLimb } from './solveLimb.ts';
 import {
@@ -35,6 +36,8 @@ export type ArmChannels = ContactChannels & {
   palmPitchDeg: number;
   fingerExtension: number;
   wristRotationDeg: number;
+  wristExtensionDeg: number;
+  gripWeight: number;
   loadTiltDeg: number;
   gravityAlignment: number;
   shoulderElevationCm: number;
@@ -80,6 +83,8 @@ export function createArmChannels(hand: HandPose, sideSign: number): ArmChannels
     palmPitchDeg: hand.palmPitchDeg ?? 0,
     fingerExtension: hand.fingerExtension ?? 0,
     wristRotationDeg: hand.wristRotationDeg ?? 0,
+    wristExtensionDeg: hand.wristExtensionDeg ?? 0,
+    gripWeight: hand.gripWeight ?? 0,
     loadTiltDeg: hand.loadTiltDeg ?? 0,
     gravityAlignment: hand.gravityAlignment ?? 0,
     shoulderElevationCm: hand.shoulderElevationCm ?? 0,
@@ -118,28 +123,29 @@ function blendTargets(
   );
 }
 
-/** At `twistDeg` 0 the thumb points inward, or forward when the forearm points outward. */
+/** At `twistDeg` 0 the thumb points inward, or forward when the fingers point outward. */
 function calculateFreeHandRotation(
-  forearmDirection: Vector3,
+  fingerDirection: Vector3,
   { chestRotation }: Trunk,
   twistDeg: number,
 ): Quaternion {
-  const lateralComponent = convertToLocal(forearmDirection, chestRotation).z;
+  const lateralComponent = convertToLocal(fingerDirection, chestRotation).z;
   const knuckleAxis = convertToWorld(new Vector3(-lateralComponent, 0, 1), chestRotation);
-  return createAlignedRotation(forearmDirection, knuckleAxis).multiply(
+  return createAlignedRotation(fingerDirection, knuckleAxis).multiply(
     composeRotation([UP, twistDeg]),
   );
 }
 
 export function solveArm(channels: ArmChannels, trunk: Trunk, sideSign: number): Arm {
   const { upperArm, forearm, grip, shoulderOffset } = BONE_LENGTHS_CM;
-  const { palmContact } = channels;
+  const { palmContact, wristExtensionDeg } = channels;
   const shoulder = offsetPoint(trunk.chest, trunk.chestRotation, [
     channels.shoulderProtractionCm,
     channels.shoulderElevationCm,
     sideSign * shoulderOffset,
   ]);
-  const lowerLengthCm = forearm + grip * (1 - palmContact);
+  const gripLengthCm = grip * (1 - palmContact);
+  const lowerLengthCm = calculateReachCm(forearm, gripLengthCm, wristExtensionDeg);
   const limb = solveLimb({
     root: shoulder,
     target: blendTargets(channels, trunk, shoulder, lowerLengthCm, sideSign),
@@ -151,9 +157,10 @@ export function solveArm(channels: ArmChannels, trunk: Trunk, sideSign: number):
     swivelDeg: channels.swivelDeg,
     contact: findActiveContact(channels),
   });
-  const forearmDirection = calculateDirection(limb.middle, limb.end);
+  const arm = extendWrist(limb, gripLengthCm, wristExtensionDeg);
+  const wristRotation = composeRotation([RIGHT, wristExtensionDeg]).premultiply(arm.lowerRotation);
   const freeRotation = calculateFreeHandRotation(
-    forearmDirection,
+    convertToWorld(UP, wristRotation).negate(),
     trunk,
     sideSign * channels.wristRotationDeg,
   );
@@ -162,11 +169,11 @@ export function solveArm(channels: ArmChannels, trunk: Trunk, sideSign: number):
     [RIGHT, channels.palmPitchDeg - 90],
   );
   return {
-    ...limb,
+    ...arm,
     palmContact,
     fingerExtension: Math.max(channels.fingerExtension, palmContact),
-    wrist: limb.middle.clone().addScaledVector(forearmDirection, forearm),
     handRotation: freeRotation.slerp(contactRotation, palmContact),
+    gripWeight: channels.gripWeight,
     loadTiltDeg: channels.loadTiltDeg,
     gravityAlignment: channels.gravityAlignment,
   };

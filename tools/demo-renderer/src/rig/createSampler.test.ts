@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import { expect, test } from 'vitest';
 import { createDemo } from '../../test/createDemo.ts';
 import { STANDING } from '../poses/shared/standing.ts';
@@ -37,3 +37,12 @@ test.each([
     );
   },
 );
+
+test('wristExtensionDeg is the angle between the forearm and the hand', () => {
+  const demo = createDemo(STANDING, { hands: { chestOffset: [20, 5, 27], wristExtensionDeg: 70 } });
+  const [, { middle: elbow, wrist, end: grip }] = createSampler(demo)(1).arms;
+
+  const angleRad = wrist.clone().sub(elbow).angleTo(grip.clone().sub(wrist));
+
+  expect(MathUtils.radToDeg(angleRad)).toBeCloseTo(70);
+});

@@ -18,18 +18,19 @@ type Channels = {
   legs: Pair<LegChannels>;
   arms: Pair<ArmChannels>;
   ball: { releaseWeight: number; position: Vector3 };
+  dumbbell: { position: Vector3 };
 };
 
 type CompiledKeyframe = { timeSec: number; channels: Channels };
 
 function solveSkeleton(channels: Channels, loopFraction: number): Skeleton {
-  const { ball } = channels;
+  const { ball, dumbbell } = channels;
   const trunk = solveTrunk(channels.trunk, channels.legs, channels.arms);
   const legs = mapSides((side, sign) => solveLeg(channels.legs[side], trunk, sign));
   const arms = mapSides((side, sign) => solveArm(channels.arms[side], trunk, sign));
   const ballPosition =
     ball.releaseWeight > 0 ? ball.position : calculateMidpoint(arms[0].end, arms[1].end);
-  return { ...trunk, legs, arms, ballPosition, loopFraction };
+  return { ...trunk, legs, arms, ballPosition, dumbbellPosition: dumbbell.position, loopFraction };
 }
 
 function createChannels(pose: Pose, label: string): Channels {
@@ -54,12 +55,13 @@ function createChannels(pose: Pose, label: string): Channels {
       releaseWeight: Number(pose.ballPosition !== undefined),
       position: createVector(pose.ballPosition),
     },
+    dumbbell: { position: createVector(pose.dumbbellPosition) },
   };
 }
 
 /** Fills the target modes that a keyframe does not use, so that different modes can blend. */
 function completeChannels(channels: Channels): Channels {
-  const { trunk, legs, arms, ball } = channels;
+  const { trunk, legs, arms, ball, dumbbell } = channels;
   const skeleton = solveSkeleton(channels, 0);
   return {
     trunk: completeTrunkChannels(trunk, skeleton),
@@ -70,6 +72,7 @@ function completeChannels(channels: Channels): Channels {
       completeArmChannels(arms[side], skeleton.arms[side], skeleton, sign),
     ),
     ball: { ...ball, position: skeleton.ballPosition },
+    dumbbell,
   };
 }
 
@@ -120,6 +123,7 @@ export function createSampler({
       legs: mapSides((side) => interpolateChannels(({ legs }) => legs[side])),
       arms: mapSides((side) => interpolateChannels(({ arms }) => arms[side])),
       ball: interpolateChannels(({ ball }) => ball),
+      dumbbell: interpolateChannels(({ dumbbell }) => dumbbell),
     };
     return solveSkeleton(channels, timeSec / durationSec);
   };

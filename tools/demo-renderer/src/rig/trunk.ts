@@ -80,12 +80,9 @@ export function createTrunkChannels(pose: Pose): TrunkChannels {
   };
 }
 
-export function solveTrunk(
+export function calculateTrunkRotations(
   channels: TrunkChannels,
-  legs: Pair<LegChannels>,
-  arms: Pair<ArmChannels>,
-): Trunk {
-  const { lumbar, thoracic, hipOffset, shoulderOffset, thigh, upperArm } = BONE_LENGTHS_CM;
+): Pick<Trunk, 'pelvisRotation' | 'chestRotation' | 'headRotation'> {
   const pelvisRotation = composeRotation(
     [UP, channels.pelvisYawDeg],
     [FORWARD, channels.pelvisRollDeg],
@@ -102,6 +99,16 @@ export function solveTrunk(
     [FORWARD, channels.neckLateralFlexionDeg],
     [UP, channels.neckRotationDeg],
   ).premultiply(chestRotation);
+  return { pelvisRotation, chestRotation, headRotation };
+}
+
+export function solveTrunk(
+  channels: TrunkChannels,
+  legs: Pair<LegChannels>,
+  arms: Pair<ArmChannels>,
+): Trunk {
+  const { lumbar, thoracic, hipOffset, shoulderOffset, thigh, upperArm } = BONE_LENGTHS_CM;
+  const { pelvisRotation, chestRotation, headRotation } = calculateTrunkRotations(channels);
   const waistOffset = offsetPoint(ORIGIN, pelvisRotation, [0, lumbar]);
   const chestOffset = offsetPoint(waistOffset, chestRotation, [0, thoracic]);
 

@@ -16,6 +16,7 @@ export function mirrorPose(pose: Pose): Pose {
     pelvisPosition: mirrorPoint(pose.pelvisPosition),
     shoulderPosition: mirrorPoint(pose.shoulderPosition),
     ballPosition: mirrorPoint(pose.ballPosition),
+    dumbbellPosition: mirrorPoint(pose.dumbbellPosition),
     pelvisYawDeg: negateValue(pose.pelvisYawDeg),
     pelvisRollDeg: negateValue(pose.pelvisRollDeg),
     pelvisTwistDeg: negateValue(pose.pelvisTwistDeg),

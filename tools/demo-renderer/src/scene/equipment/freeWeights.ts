@@ -7,6 +7,7 @@ import { COLORS } from '../colors.ts';
 import { type Part, type Transform, createRigidPart } from '../part.ts';
 import { createCylinder, createShape, createSphere } from '../shapes.ts';
 import {
+  calculateAlternatingTransform,
   calculateBarTransform,
   calculateGobletTransform,
   calculateGripTransform,
@@ -28,9 +29,14 @@ function createDumbbellShape(): BufferGeometry {
 
 function calculateDumbbellTransform(skeleton: Skeleton, hold: 'left' | 'right'): Transform {
   const [grip, rotation] = calculateGripTransform(skeleton, hold);
-  const { loadTiltDeg } = getHoldingArm(skeleton, hold);
+  const { loadTiltDeg, gravityAlignment } = getHoldingArm(skeleton, hold);
   const tiltDeg = hold === 'left' ? loadTiltDeg : -loadTiltDeg;
-  return [grip, rotation.multiply(composeRotation([FORWARD, tiltDeg]))];
+  rotation.multiply(composeRotation([FORWARD, tiltDeg]));
+  const handleAxis = convertToWorld(RIGHT, rotation);
+  const levelRotation = new Quaternion()
+    .setFromUnitVectors(handleAxis, handleAxis.clone().setY(0).normalize())
+    .multiply(rotation);
+  return [grip, rotation.slerp(levelRotation, gravityAlignment)];
 }
 
 export function createDumbbellPart(hold: DumbbellHold): Part {
@@ -46,6 +52,18 @@ export function createDumbbellPart(hold: DumbbellHold): Part {
       return createRigidPart('dumbbell', (skeleton) => calculateGripTransform(skeleton, 'both'), [
         shape.rotateX(Math.PI / 2).translate(0, 8, 0),
       ]);
+    case 'alternating':
+      return createRigidPart(
+        'dumbbell',
+        (skeleton) => calculateAlternatingTransform(skeleton, calculateDumbbellTransform),
+        [shape],
+      );
+    case 'floor':
+      return createRigidPart(
+        'dumbbell',
+        ({ dumbbellPosition }) => [dumbbellPosition, composeRotation([UP, 90])],
+        [shape],
+      );
     case 'left':
     case 'right':
       return createRigidPart('dumbbell', (skeleton) => calculateDumbbellTransform(skeleton, hold), [
@@ -69,6 +87,13 @@ export function createKettlebellPart(hold: KettlebellHold): Part {
     createSphere(COLORS.load, 10, [0, 19]),
     createShape(new TorusGeometry(8.8, 1.6, 8, 24).rotateY(Math.PI / 2), COLORS.load, [0, 7.5]),
   ]);
+  if (hold === 'alternating') {
+    return createRigidPart(
+      'kettlebell',
+      (skeleton) => calculateAlternatingTransform(skeleton, calculateKettlebellTransform),
+      [shape],
+    );
+  }
   if (hold === 'goblet') {
     return createRigidPart('kettlebell', calculateGobletTransform, [
       shape.rotateZ(Math.PI).translate(0, 5, 0),

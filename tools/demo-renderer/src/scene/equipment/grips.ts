@@ -51,3 +51,19 @@ export function calculateGobletTransform({
   const rotation = composeRotation([RIGHT, right.loadTiltDeg]).premultiply(chestRotation);
   return [calculateMidpoint(left.end, right.end), rotation];
 }
+
+/** Blends the transforms that `calculateTransform` returns for each hand, by `gripWeight`. */
+export function calculateAlternatingTransform(
+  skeleton: Skeleton,
+  calculateTransform: (skeleton: Skeleton, hold: 'left' | 'right') => Transform,
+): Transform {
+  const [left, right] = skeleton.arms;
+  const totalWeight = left.gripWeight + right.gripWeight;
+  if (totalWeight === 0) {
+    throw new Error('an alternating load requires a gripWeight above 0 in every keyframe');
+  }
+  const fraction = right.gripWeight / totalWeight;
+  const [leftGrip, leftRotation] = calculateTransform(skeleton, 'left');
+  const [rightGrip, rightRotation] = calculateTransform(skeleton, 'right');
+  return [leftGrip.clone().lerp(rightGrip, fraction), leftRotation.slerp(rightRotation, fraction)];
+}
