@@ -13,9 +13,11 @@ export const GOBLET_HOLD: HandPose = {
 };
 export const BACK_RACK: HandPose = { chestOffset: [-9.5, 4, 41], elbowSwivelDeg: 25 };
 export const DUMBBELL_RACK: HandPose = {
-  chestOffset: [14, 7, 24],
+  chestOffset: [6, 13, 22],
+  elbowSwivelDeg: 5,
+  wristExtensionDeg: 25,
   wristRotationDeg: 90,
-  loadTiltDeg: -25,
+  gravityAlignment: 0.7,
 };
 export const KETTLEBELL_RACK: HandPose = {
   chestOffset: [19, 1, 12],

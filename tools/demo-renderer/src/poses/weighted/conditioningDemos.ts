@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_TOP } from '../shared/standing.ts';
+import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_STANCE, SQUAT_TOP } from '../shared/standing.ts';
 
 const ROPE_HANDS: HandPose = {
   chestOffset: [14, -44, 38],
@@ -25,6 +25,14 @@ const BALL_RACK: HandPose = {
 const BALL_RELEASE: Pose = {
   ...SQUAT_TOP,
   hands: { chestOffset: [28, 54, 15.5], fingerExtension: 1, wristRotationDeg: 70 },
+};
+const BALL_GRIP = { fingerExtension: 0.8, wristRotationDeg: 90 };
+const SLAM_PICKUP: Pose = {
+  ...SQUAT_BOTTOM,
+  pelvisPosition: [-25, 47],
+  pelvisPitchDeg: 55,
+  spineFlexionDeg: 0,
+  hands: { ...BALL_GRIP, worldPosition: [30, 14.5, 15.5] },
 };
 const ROWER_FEET: FootPose = { worldPosition: [40, 16, 10.5], pitchDeg: -42 };
 const ROWER_CATCH: Pose = {
@@ -98,7 +106,7 @@ export const CONDITIONING_DEMOS: Demo[] = [
     slug: 'wall-ball',
     durationSec: 2.8,
     cameraYawDeg: -20,
-    posterTimeSec: 1.5,
+    posterTimeSec: 1.65,
     equipment: [{ type: 'ball' }, { type: 'wall', floorPosition: [80, 0], heightCm: 295 }],
     keyframes: [
       [0, { ...SQUAT_TOP, hands: BALL_RACK }],
@@ -109,6 +117,68 @@ export const CONDITIONING_DEMOS: Demo[] = [
       [1.45, BALL_RELEASE],
       [1.95, { ...BALL_RELEASE, ballPosition: [66, 272] }],
       [2.45, BALL_RELEASE],
+    ],
+  },
+  {
+    slug: 'medicine-ball-slam',
+    durationSec: 2.6,
+    cameraYawDeg: 30,
+    posterTimeSec: 1.4,
+    equipment: [{ type: 'ball' }],
+    keyframes: [
+      [0, SLAM_PICKUP],
+      [
+        0.45,
+        {
+          ...SQUAT_MIDDLE,
+          pelvisPitchDeg: 32,
+          hands: { ...BALL_GRIP, shoulderAngles: [58, -3.5, 45] },
+        },
+      ],
+      [
+        0.85,
+        {
+          ...SQUAT_TOP,
+          pelvisPosition: [-1, 91],
+          hands: { ...BALL_GRIP, shoulderAngles: [95, -4.5, 105] },
+        },
+      ],
+      [
+        1.4,
+        {
+          pelvisPosition: [3, 95],
+          feet: { ...SQUAT_STANCE, pitchDeg: 20 },
+          hands: { ...BALL_GRIP, shoulderAngles: [172, -18, 12] },
+        },
+      ],
+      [
+        1.68,
+        {
+          ...SQUAT_MIDDLE,
+          pelvisPosition: [-12, 80],
+          hands: { ...BALL_GRIP, shoulderAngles: [118, -3.2, 25] },
+        },
+      ],
+      [
+        1.82,
+        {
+          ...SQUAT_MIDDLE,
+          pelvisPosition: [-22, 66],
+          pelvisPitchDeg: 44,
+          hands: { ...BALL_GRIP, shoulderAngles: [78, -2.8, 10] },
+        },
+      ],
+      [
+        1.92,
+        {
+          ...SQUAT_MIDDLE,
+          pelvisPosition: [-24, 61],
+          pelvisPitchDeg: 50,
+          ballPosition: [30, 14.5],
+          hands: { ...BALL_GRIP, shoulderAngles: [64, 2, 10] },
+        },
+      ],
+      [2.4, { ...SLAM_PICKUP, ballPosition: [30, 14.5] }],
     ],
   },
   {
