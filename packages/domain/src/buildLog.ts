@@ -2,7 +2,7 @@ import { MINUTE_MS } from './duration.ts';
 import type { Movement } from './movement.ts';
 import { focusSchema, type Focus } from './trainingOptions.ts';
 import type { Workout } from './workout.ts';
-import { ACTIVITY_LABELS, type LogInput, type WorkoutLog } from './workoutLog.ts';
+import { ACTIVITY_LABELS, type LogChanges, type LogInput, type WorkoutLog } from './workoutLog.ts';
 import { getLocalDate, toTimestamp } from './zonedTime.ts';
 
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
@@ -35,6 +35,10 @@ export function buildLog(input: LogInput, snapshot: WorkoutSnapshot | null): Wor
     workoutFormat: snapshot?.workoutFormat ?? null,
     focusTags: snapshot?.focusTags ?? ['conditioning'],
   };
+}
+
+export function applyLogChanges(log: WorkoutLog, changes: LogChanges): WorkoutLog {
+  return buildLog({ ...log, ...changes }, log.kind === 'workout' ? log : null);
 }
 
 export function isFutureLog(

@@ -22,3 +22,29 @@ export const numberTextSchema = z
 export function toNumberText(value: number | null): string {
   return value === null ? '' : String(value);
 }
+
+export type DurationText = { minutes: string; seconds: string };
+
+/** Parses the two parts of a duration field to seconds, or to null when both are blank. */
+export const durationTextSchema = z
+  .object({ minutes: z.string(), seconds: z.string() })
+  .transform(({ minutes, seconds }, context) => {
+    const parts = z.tuple([numberTextSchema, numberTextSchema]).safeParse([minutes, seconds]);
+    if (!parts.success || parts.data.some((part) => part !== null && part < 0)) {
+      context.addIssue('Enter the minutes and seconds, using digits only.');
+      return null;
+    }
+    const [minuteCount, secondCount] = parts.data;
+    return minuteCount === null && secondCount === null
+      ? null
+      : Math.round((minuteCount ?? 0) * 60 + (secondCount ?? 0));
+  });
+
+export function toDurationText(durationSec: number | null): DurationText {
+  return durationSec === null
+    ? { minutes: '', seconds: '' }
+    : {
+        minutes: String(Math.floor(durationSec / 60)),
+        seconds: String(durationSec % 60).padStart(2, '0'),
+      };
+}

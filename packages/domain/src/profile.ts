@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { getWeekStart, localDateSchema, type LocalDate } from './localDate.ts';
+import { avoidTagSchema } from './movement.ts';
+import { notificationTypeSchema } from './notification.ts';
 import { createTextSchema } from './text.ts';
 import { goalSchema, levelSchema, setupSchema } from './trainingOptions.ts';
 import { distanceUnitSchema, loadUnitSchema } from './units.ts';
@@ -24,6 +26,11 @@ export const profileInputSchema = z.object({
   timezone: timezoneSchema,
   loadUnit: loadUnitSchema.optional(),
   distanceUnit: distanceUnitSchema.optional(),
+  avoidTags: z.array(avoidTagSchema).max(avoidTagSchema.options.length).optional(),
+  mutedNotificationTypes: z
+    .array(notificationTypeSchema)
+    .max(notificationTypeSchema.options.length)
+    .optional(),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 
@@ -56,6 +63,8 @@ export function applyProfileChange(
     userId,
     loadUnit: input.loadUnit ?? profile?.loadUnit ?? 'kg',
     distanceUnit: input.distanceUnit ?? profile?.distanceUnit ?? 'km',
+    avoidTags: input.avoidTags ?? profile?.avoidTags ?? [],
+    mutedNotificationTypes: input.mutedNotificationTypes ?? profile?.mutedNotificationTypes ?? [],
     weeklyGoal: input.daysPerWeek,
     weeklyGoalHistory: appendGoalChange(profile?.weeklyGoalHistory ?? [], {
       weekStart: getWeekStart(changeDate),

@@ -3,7 +3,8 @@ import { localDateSchema } from './localDate.ts';
 import { createTextSchema } from './text.ts';
 import { focusSchema, workoutFormatSchema } from './trainingOptions.ts';
 import { roundForStorage } from './units.ts';
-import { loadKgSchema, MAX_BLOCK_COUNT } from './workout.ts';
+import { blockSchema, loadKgSchema, MAX_BLOCK_COUNT } from './workout.ts';
+import { formatParamsSchema } from './workoutTiming.ts';
 import { timestampSchema, timezoneSchema } from './zonedTime.ts';
 
 export const MAX_LOG_DURATION_SEC = 600 * 60;
@@ -26,6 +27,13 @@ export const ACTIVITY_LABELS: Record<ActivityType, string> = {
 
 const loadSchema = z.object({ movementId: z.uuid().toLowerCase(), loadKg: loadKgSchema });
 export type Load = z.infer<typeof loadSchema>;
+
+/** The main part as the member performed it, after "Adapt for me". */
+const adaptationSchema = z.object({
+  blocks: z.array(blockSchema).min(1).max(MAX_BLOCK_COUNT),
+  formatParams: formatParamsSchema,
+});
+export type Adaptation = z.infer<typeof adaptationSchema>;
 
 const countSchema = z.int(COUNT_MESSAGE).min(0, COUNT_MESSAGE).max(9999, COUNT_MESSAGE);
 
@@ -64,6 +72,7 @@ const identityFields = {
   clientId: z.uuid(),
   kind: z.enum(['workout', 'activity']),
   workoutId: z.uuid().nullable(),
+  adaptation: adaptationSchema.nullable(),
 };
 
 /** The fields of a log that the client supplies. */
@@ -72,6 +81,7 @@ export const logInputSchema = z
     ...identityFields,
     ...editableFields,
     workoutId: identityFields.workoutId.default(null),
+    adaptation: identityFields.adaptation.default(null),
     activityType: editableFields.activityType.default(null),
     distanceKm: editableFields.distanceKm.default(null),
     rounds: editableFields.rounds.default(null),

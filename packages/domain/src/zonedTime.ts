@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { DAY_MS } from './duration.ts';
-import { isInSupportedYears, UNSUPPORTED_YEAR_MESSAGE, type LocalDate } from './localDate.ts';
+import {
+  formatLocalDate,
+  isInSupportedYears,
+  UNSUPPORTED_YEAR_MESSAGE,
+  type LocalDate,
+} from './localDate.ts';
 
 /** A wall-clock time as `HH:mm`. */
 export type LocalTime = string;
@@ -69,6 +74,11 @@ export function getLocalDateTime(instantMs: number, timezone: string): LocalDate
 
 export function getLocalDate(instantMs: number, timezone: string): LocalDate {
   return getLocalDateTime(instantMs, timezone).date;
+}
+
+/** Returns "18:30" or "6:30 PM". */
+export function formatLocalTime(time: LocalTime, uses24HourClock: boolean): string {
+  return uses24HourClock ? time : formatLocalDate(`1970-01-01T${time}`, 'h:mm A');
 }
 
 function parseAsUtcMs({ date, time }: LocalDateTime): number {

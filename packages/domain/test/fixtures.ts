@@ -65,6 +65,7 @@ export function buildWorkoutLog(overrides: Partial<WorkoutLog> = {}): WorkoutLog
     kind: 'workout',
     workoutId: createTestUuid(100),
     activityType: null,
+    adaptation: null,
     title: 'Test workout',
     workoutFormat: 'amrap',
     focusTags: ['full_body'],

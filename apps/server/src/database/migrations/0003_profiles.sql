@@ -15,10 +15,18 @@ create table profiles (
   timezone text not null,
   load_unit load_unit not null,
   distance_unit distance_unit not null,
+  avoid_tags text[] not null
+    check (avoid_tags <@ '{jumping,deep_knee_bend,kneeling,overhead,wrist_load}'),
+  muted_notification_types text[] not null check (
+    muted_notification_types
+      <@ '{reminder,friend_request,friend_challenge,challenge_week,coach_message}'
+  ),
   changed_at timestamptz(3) not null
 );
 comment on column profiles.setups is '@type trainingOptions.Setup[]';
 comment on column profiles.weekly_goal_history is '@type profile.WeeklyGoalChange[]';
+comment on column profiles.avoid_tags is '@type movement.AvoidTag[]';
+comment on column profiles.muted_notification_types is '@type notification.NotificationType[]';
 alter table profiles enable row level security;
 grant select, insert, update on profiles to pg_database_owner;
 create policy access_own on profiles using (user_id = (select current_user_id()));

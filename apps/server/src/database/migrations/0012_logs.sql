@@ -28,6 +28,9 @@ create table workout_logs (
   time_sec int check (time_sec > 0),
   is_as_prescribed boolean not null default true,
   is_shared boolean not null default true,
+  is_adapted boolean not null default false,
+  -- True while the log has a row in personal_records, which other members cannot read.
+  has_record boolean not null default false,
   created_at timestamptz(3) not null default current_request_time(),
   unique (user_id, client_id),
   check ((kind = 'workout') = (workout_id is not null)),
@@ -67,10 +70,13 @@ create table private_log_fields (
   rpe int check (rpe between 1 and 10),
   loads jsonb not null check (jsonb_typeof(loads) = 'array'),
   note text,
+  -- Substitutions reveal what the member avoids, so a post shows only `is_adapted`.
+  adaptation jsonb,
   primary key (user_id, client_id),
   foreign key (user_id, client_id) references workout_logs (user_id, client_id) on delete cascade
 );
 comment on column private_log_fields.loads is '@type workoutLog.Load[]';
+comment on column private_log_fields.adaptation is '@type workoutLog.Adaptation';
 alter table private_log_fields enable row level security;
 grant select, insert, update on private_log_fields to pg_database_owner;
 create policy access_own on private_log_fields using (user_id = (select current_user_id()));

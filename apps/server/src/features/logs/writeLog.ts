@@ -1,5 +1,6 @@
 import type { StoredLog } from '@coached/api/endpoints/logs';
 import {
+  applyLogChanges,
   buildLog,
   createWorkoutSnapshot,
   isFutureLog,
@@ -8,6 +9,7 @@ import {
 import { canSaveLog } from '@coached/domain/entitlement';
 import {
   logInputSchema,
+  workoutLogSchema,
   type LogChanges,
   type LogInput,
   type WorkoutLog,
@@ -22,12 +24,15 @@ import type { LogContext } from './logChange.ts';
 import { deleteLogRow, findLog, isLogDeleted, upsertLog } from './queries.ts';
 import { updateRollups } from './updateRollups.ts';
 
-async function getWorkoutSnapshot(
+async function findWorkoutSnapshot(
   transaction: Database,
-  workoutId: string,
-): Promise<WorkoutSnapshot> {
+  { workoutId, adaptation }: LogInput,
+): Promise<WorkoutSnapshot | null> {
+  if (workoutId === null) {
+    return null;
+  }
   const workout = await getWorkout(transaction, workoutId);
-  const movementIds = workout.blocks.map(({ movementId }) => movementId);
+  const movementIds = (adaptation ?? workout).blocks.map(({ movementId }) => movementId);
   return createWorkoutSnapshot(workout, await listMovementsByIds(transaction, movementIds));
 }
 
@@ -65,8 +70,7 @@ export async function saveLog(context: LogContext, input: LogInput): Promise<Sto
   if (await isLogDeleted(transaction, userId, input.clientId)) {
     throw new ApiError('log_deleted', `the log with clientId ${input.clientId} was deleted`);
   }
-  const snapshot =
-    input.workoutId === null ? null : await getWorkoutSnapshot(transaction, input.workoutId);
+  const snapshot = await findWorkoutSnapshot(transaction, input);
   return storeLog(context, buildLog(input, snapshot), null);
 }
 
@@ -81,12 +85,9 @@ export async function editLog(
   if (!previousLog) {
     throw new ApiError('not_found', `no log has clientId ${clientId}`);
   }
-  const input = parseInput(logInputSchema, { ...previousLog, ...changes });
-  return storeLog(
-    context,
-    buildLog(input, input.kind === 'workout' ? previousLog : null),
-    previousLog,
-  );
+  const log = applyLogChanges(workoutLogSchema.parse(previousLog), changes);
+  parseInput(logInputSchema, log);
+  return storeLog(context, log, previousLog);
 }
 
 /** Repeating a deletion succeeds and changes nothing. */

@@ -1,0 +1,28 @@
+const PACKAGES_TO_TRANSFORM = [
+  '@react-native',
+  '@shopify/react-native-skia',
+  'jotai',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'uuid',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  roots: ['dev', 'src', 'test'],
+  testEnvironment: './test/setup/SkiaEnvironment.js',
+  resolver: './test/setup/resolver.js',
+  setupFilesAfterEnv: ['./test/setup/setUpTestFile.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: './test/setup/startServer.mjs',
+  globalTeardown: './test/setup/stopServer.mjs',
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+};

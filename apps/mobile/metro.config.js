@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../..')],
+  // `require.context` bundles the demo clips and posters.
+  transformer: { unstable_allowRequireContext: true },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** A covered layer stays mounted, but receives no touches and is hidden from screen readers. */
+export function StackLayer({
+  isCovered,
+  children,
+}: {
+  isCovered: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={isCovered}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isCovered ? 'none' : 'auto' }]}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import 'react-native-get-random-values';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { v4 as createUuid } from 'uuid';
+import { systemClock } from '../clock.ts';
+import type { AppConfig, Platform } from '../platform.ts';
+import { bundledDemoAssets } from './bundledDemoAssets.ts';
+import { createCrashlyticsReporter } from './crashlyticsReporter.ts';
+import { createKeychainStorage } from './keychainStorage.ts';
+import { createMmkvStorage } from './mmkvStorage.ts';
+import { NativeDateTimePicker } from './NativeDateTimePicker.tsx';
+import { NativeDemoVideo } from './NativeDemoVideo.tsx';
+import { createNativeDevice } from './nativeDevice.ts';
+import { nativeTimerAudio } from './nativeTimerAudio.ts';
+import { createStoreSubscriptions } from './storeSubscriptions.ts';
+
+export function createNativePlatform(config: AppConfig): Platform {
+  return {
+    config,
+    connection: { baseUrl: config.apiUrl, fetch },
+    clock: systemClock,
+    createUuid,
+    openStorage: createMmkvStorage,
+    secretStorage: createKeychainStorage(),
+    device: createNativeDevice(),
+    safeAreaMetrics: initialWindowMetrics,
+    timerAudio: nativeTimerAudio,
+    demoAssets: bundledDemoAssets,
+    DemoVideo: NativeDemoVideo,
+    DateTimePicker: NativeDateTimePicker,
+    crashReporter: createCrashlyticsReporter(),
+    createSubscriptions: createStoreSubscriptions,
+  };
+}

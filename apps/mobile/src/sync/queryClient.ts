@@ -1,0 +1,47 @@
+import { isTransientError } from '@coached/api/errors';
+import { DAY_MS, SECOND_MS } from '@coached/domain/duration';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { KeyValueStorage } from '../platform/keyValueStorage.ts';
+
+/** Change this when the app starts to rely on a response field that older caches lack. */
+const CACHE_FORMAT_VERSION = '1';
+
+/** Bounds the cache: a response that no screen has shown for this long is dropped. */
+const UNUSED_QUERY_RETENTION_MS = 14 * DAY_MS;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        staleTime: 30 * SECOND_MS,
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          failureCount < 1 && onlineManager.isOnline() && isTransientError(error),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function shouldPersistQuery(query: Query): boolean {
+  const isRecent =
+    query.getObserversCount() > 0 ||
+    Date.now() - query.state.dataUpdatedAt < UNUSED_QUERY_RETENTION_MS;
+  // The default would also drop a query whose last refetch failed.
+  return query.state.data !== undefined && query.meta?.isTransient !== true && isRecent;
+}
+
+export function createPersistOptions(
+  storage: KeyValueStorage,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}

@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColors } from './theme.ts';
+import type { ColorName } from './tokens.ts';
+
+type IconProps = { icon: LucideIcon; color?: ColorName; size?: number };
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ icon: Glyph, color = 'text', size = 24 }: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
