@@ -1,0 +1,46 @@
+import { deleteLogEndpoint, editLogEndpoint, saveLogEndpoint } from '@coached/api/endpoints/logs';
+import { hasErrorCode } from '@coached/api/errors';
+import { logChangesSchema, workoutLogSchema } from '@coached/domain/workoutLog';
+import { defineWrite } from '../../sync/write.ts';
+import { storeLogUpdates } from './syncedLogs.ts';
+
+const logReferenceSchema = workoutLogSchema.pick({ clientId: true, title: true });
+
+export const saveLogWrite = defineWrite({
+  kind: 'save_log',
+  inputSchema: workoutLogSchema,
+  describe: ({ title }) => `Log “${title}”`,
+  async send(account, body) {
+    const log = await account.apiClient.call(saveLogEndpoint, { body }).catch((error: unknown) => {
+      // An earlier attempt succeeded, and another device has deleted the log since.
+      if (hasErrorCode(error, 'log_deleted')) {
+        return null;
+      }
+      throw error;
+    });
+    storeLogUpdates(account, [{ clientId: body.clientId, log }]);
+  },
+});
+
+export const editLogWrite = defineWrite({
+  kind: 'edit_log',
+  inputSchema: logReferenceSchema.extend({ changes: logChangesSchema }),
+  describe: ({ title }) => `Edit the log “${title}”`,
+  async send(account, { clientId, changes }) {
+    const log = await account.apiClient.call(editLogEndpoint, {
+      params: { clientId },
+      body: changes,
+    });
+    storeLogUpdates(account, [{ clientId, log }]);
+  },
+});
+
+export const deleteLogWrite = defineWrite({
+  kind: 'delete_log',
+  inputSchema: logReferenceSchema,
+  describe: ({ title }) => `Delete the log “${title}”`,
+  async send(account, { clientId }) {
+    await account.apiClient.call(deleteLogEndpoint, { params: { clientId } });
+    storeLogUpdates(account, [{ clientId, log: null }]);
+  },
+});

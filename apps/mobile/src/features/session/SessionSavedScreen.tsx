@@ -1,0 +1,43 @@
+import { formatClock } from '@coached/domain/duration';
+import { formatScore } from '@coached/domain/score';
+import { useAtomValue } from 'jotai';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useNavigation } from '../../navigation/useNavigation.ts';
+import { OfflineBanner } from '../../sync/OfflineBanner.tsx';
+import { AppText } from '../../ui/AppText.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScrollContent } from '../../ui/scrolling.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { logsAtom } from '../logs/logsAtom.ts';
+import { WeekCard } from '../streak/WeekCard.tsx';
+
+export function SessionSavedScreen({ clientId }: { clientId: string }): ReactElement {
+  const { openTab } = useNavigation();
+  const log = useAtomValue(logsAtom).find((candidate) => candidate.clientId === clientId);
+  return (
+    <Screen footer={<Button variant="filled" label="Done" onPress={() => openTab('today')} />}>
+      {log && (
+        <ScrollContent>
+          <Column gap="small" style={{ alignItems: 'center', paddingTop: SPACING.section }}>
+            <Icon icon={CircleCheck} color="success" size={56} />
+            <AppText variant="screenTitle" role="heading">
+              Workout saved
+            </AppText>
+            <AppText color="muted" isCentered>
+              {log.title}
+            </AppText>
+            <AppText variant="statistic" color="accent" isCentered>
+              {formatScore(log) ?? formatClock(log.durationSec)}
+            </AppText>
+          </Column>
+          <WeekCard />
+          <OfflineBanner message="Saved on this phone. It syncs when you’re back online." />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

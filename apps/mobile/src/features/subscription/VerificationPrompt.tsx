@@ -1,0 +1,25 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, type ReactElement } from 'react';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { useEntitlementSync } from './entitlementState.ts';
+
+/** Replaces gated content while the cached entitlement is missing or older than 24 hours. */
+export function VerificationPrompt(): ReactElement {
+  const { isFetching, refetch } = useEntitlementSync();
+
+  useEffect(() => {
+    void refetch({ cancelRefetch: false });
+  }, [refetch]);
+
+  return isFetching ? (
+    <LoadingState />
+  ) : (
+    <EmptyState
+      icon={CloudOff}
+      title="Can’t check your subscription"
+      message="Connect to the internet and try again. Everything you’ve logged is safe."
+      action={{ label: 'Try again', onPress: () => void refetch() }}
+    />
+  );
+}
