@@ -6,6 +6,7 @@ create table coaches (
   name text not null check (char_length(name) between 1 and 40),
   search_text text not null generated always as (normalize_search_text(name)) stored,
   bio text not null default '',
+  default_load_unit load_unit,
   invite_code text not null unique check (invite_code ~ '^[A-Z0-9]{8}$'),
   -- Maintained by the update_member_count trigger.
   member_count int not null default 0
@@ -56,7 +57,7 @@ create trigger update_member_count after insert or delete or update of status on
 for each row execute function update_member_count();
 
 alter table coaches enable row level security;
-grant select, update (name, bio, invite_code) on coaches to pg_database_owner;
+grant select, update (name, bio, default_load_unit, invite_code) on coaches to pg_database_owner;
 create policy read_all on coaches for select using (true);
 create policy update_own on coaches for update using (user_id = (select current_user_id()));
 

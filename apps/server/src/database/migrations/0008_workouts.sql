@@ -8,7 +8,7 @@ create table workouts (
   generated boolean not null default false,
   title text not null check (char_length(title) between 1 and 80),
   description text not null default '',
-  -- Movement names and labels, by which a search finds a library workout.
+  -- Movement names and labels, by which a search finds the workout.
   keywords text not null default '',
   search_text text not null
     generated always as (normalize_search_text(title || ' ' || keywords)) stored,
@@ -25,6 +25,8 @@ create table workouts (
   -- stays readable by id, so that a session which a member ran offline can still be saved.
   was_published boolean not null default false,
   archived_at timestamptz(3),
+  -- The current version of a logged workout whose blocks or format its coach has changed.
+  replacement_id uuid references workouts on delete set null,
   created_at timestamptz(3) not null default current_request_time(),
   check (num_nonnulls(library_position, coach_id, owner_id) <= 1)
 );
@@ -35,6 +37,7 @@ comment on column workouts.cool_down_blocks is '@type workout.TimedBlock[]';
 create index on workouts (library_position) where library_position is not null;
 create index on workouts (coach_id, created_at, id) where coach_id is not null;
 create index on workouts (owner_id) where owner_id is not null;
+create index on workouts (replacement_id) where replacement_id is not null;
 create index workouts_without_author on workouts (id)
   where library_position is null and coach_id is null and owner_id is null;
 
@@ -84,4 +87,12 @@ begin
   from coaches
   where workouts.id = old.workout_id and coaches.id = workouts.coach_id;
   return null;
+end $$;
+
+-- Includes the logs that the caller cannot read, and answers only for the caller's own workouts.
+create function has_workout_logs(checked_workout_id uuid) returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return exists (select from workouts where id = checked_workout_id and coach_id = current_coach_id())
+    and exists (select from workout_logs where workout_id = checked_workout_id);
 end $$;

@@ -1,0 +1,4 @@
+// SCAFFOLD for studio2: replace this file.
+export function addStudioReportRoutes(): void {
+  // Receives (router: Router, services: Services).
+}

@@ -1,0 +1,45 @@
+import type { Endpoint, EndpointInput, EndpointResponse } from '@coached/api/endpoint';
+import { getErrorText } from '@coached/api/getErrorText';
+import { notifications } from '@mantine/notifications';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { apiClient } from './apiClient.ts';
+import { queryClient } from './queryClient.ts';
+
+const ERROR_DISPLAY_MS = 10_000;
+
+type MutationOptions<Response> = {
+  /** Shown as a notification. */
+  successText?: string;
+  /** Runs after the visible queries have been refetched. */
+  onSuccess?: (response: Response) => unknown;
+  /** Returns the text of the error notification. */
+  describeError?: (error: Error) => string;
+};
+
+/** Sends a write, shows its failure as a notification, and invalidates every query on success. */
+export function useApiMutation<T extends Endpoint>(
+  endpoint: T,
+  {
+    successText,
+    onSuccess,
+    describeError = getErrorText,
+  }: MutationOptions<EndpointResponse<T>> = {},
+): UseMutationResult<EndpointResponse<T>, Error, EndpointInput<T>> {
+  return useMutation({
+    mutationFn: (input: EndpointInput<T>) => apiClient.call(endpoint, input),
+    async onSuccess(response) {
+      await queryClient.invalidateQueries();
+      if (successText !== undefined) {
+        notifications.show({ color: 'success', message: successText });
+      }
+      await onSuccess?.(response);
+    },
+    onError(error) {
+      notifications.show({
+        color: 'danger',
+        message: describeError(error),
+        autoClose: ERROR_DISPLAY_MS,
+      });
+    },
+  });
+}

@@ -1,0 +1,7 @@
+// SCAFFOLD for studio2: replace this file.
+import type { ReactElement } from 'react';
+import { Page } from '../../ui/Page.tsx';
+
+export function HomePage(): ReactElement {
+  return <Page title="Home" />;
+}

@@ -1,0 +1,7 @@
+// SCAFFOLD for studio: replace this file.
+import type { ReactElement } from 'react';
+import { Page } from '../../ui/Page.tsx';
+
+export function EditWorkoutPage(): ReactElement {
+  return <Page title="EditWorkout" />;
+}
