@@ -96,6 +96,11 @@ export function isLoadedMovement(movement: Movement): boolean {
   return LOADED_EQUIPMENT.includes(movement.equipment);
 }
 
+/** Android names resources without their extension, and would play a poster named like its clip. */
+export function getPosterFileName(demoSlug: string): string {
+  return `${demoSlug}-poster.jpg`;
+}
+
 export function indexMovements(movements: readonly Movement[]): MovementById {
   return new Map(movements.map((movement) => [movement.id, movement]));
 }

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { getPosterFileName } from '@coached/domain/movement';
 import type { Demo } from '../demo.ts';
 
 export const DEMOS_DIRECTORY = join(import.meta.dirname, '../../../../packages/content/demos');
@@ -29,6 +30,7 @@ export function calculateClipTag(demo: Demo): string {
 /** True when the clip or poster is missing, or the clip was rendered from other pose data. */
 export function isClipStale(demo: Demo): boolean {
   const clipPath = join(DEMOS_DIRECTORY, `${demo.slug}.mp4`);
-  const hasFiles = existsSync(clipPath) && existsSync(join(DEMOS_DIRECTORY, `${demo.slug}.jpg`));
+  const hasFiles =
+    existsSync(clipPath) && existsSync(join(DEMOS_DIRECTORY, getPosterFileName(demo.slug)));
   return !hasFiles || !readFileSync(clipPath).includes(calculateClipTag(demo));
 }

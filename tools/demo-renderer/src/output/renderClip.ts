@@ -1,6 +1,7 @@
 import { copyFile, mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { getPosterFileName } from '@coached/domain/movement';
 import { type Demo, listFrameTimes } from '../demo.ts';
 import { DEMOS_DIRECTORY, calculateClipTag } from './clipFiles.ts';
 import { createFrameRenderer } from './createFrameRenderer.ts';
@@ -28,6 +29,6 @@ export async function renderClip(demo: Demo): Promise<void> {
     `comment=${calculateClipTag(demo)}`,
     clipPath,
   ]);
-  await copyFile(posterPath, join(DEMOS_DIRECTORY, `${demo.slug}.jpg`));
+  await copyFile(posterPath, join(DEMOS_DIRECTORY, getPosterFileName(demo.slug)));
   await copyFile(clipPath, join(DEMOS_DIRECTORY, `${demo.slug}.mp4`));
 }

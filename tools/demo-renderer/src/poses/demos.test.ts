@@ -1,6 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { builtInMovements } from '@coached/content/builtInMovements';
+import { getPosterFileName } from '@coached/domain/movement';
 import { expect, test } from 'vitest';
 import { checkDemo } from '../checks/checkDemo.ts';
 import { DEMOS_DIRECTORY, isClipStale } from '../output/clipFiles.ts';
@@ -16,7 +17,7 @@ test('has exactly one demo for each catalog movement', () => {
 });
 
 test('stores a clip and a poster for each catalog movement, and no other file', () => {
-  const expectedNames = catalogSlugs.flatMap((slug) => [`${slug}.jpg`, `${slug}.mp4`]);
+  const expectedNames = catalogSlugs.flatMap((slug) => [getPosterFileName(slug), `${slug}.mp4`]);
 
   expect(fileNames.toSorted()).toEqual(expectedNames.sort());
 });
