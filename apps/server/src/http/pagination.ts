@@ -1,5 +1,6 @@
 import { PAGE_SIZE, type Page } from '@coached/api/page';
 import { timestampSchema } from '@coached/domain/zonedTime';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from './ApiError.ts';
 
@@ -9,6 +10,17 @@ export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
 /** The position in a list that is ordered by `(created_at, id)`. */
 export const creationKeySchema = z.object({ createdAt: timestampSchema, id: z.uuid() });
 export type CreationKey = z.infer<typeof creationKeySchema>;
+
+/** Limits `query` to the page after `afterKey`, newest first. It must have one `id` and `created_at`. */
+export function selectPage<Tables, TableName extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  afterKey: CreationKey | null,
+): SelectQueryBuilder<Tables, TableName, Row> {
+  const firstPage = query.orderBy(sql`created_at desc, id desc`).limit(PAGE_ROW_LIMIT);
+  return afterKey
+    ? firstPage.where(sql`(created_at, id)`, '<', sql`(${afterKey.createdAt}, ${afterKey.id})`)
+    : firstPage;
+}
 
 /** Returns the sort key of the last row of the previous page, or null for the first page. */
 export function decodeCursor<Key>(

@@ -11,7 +11,7 @@ import { createSession, refreshSession, revokeSession } from './sessions.ts';
 import { consumeSignInCode, sendSignInCode } from './signInCodes.ts';
 
 /** Per IP address, route and process. It lets the 200 members of one gym try three times each. */
-const SIGN_IN_ROUTE_OPTIONS = { rateLimit: { max: 600, timeWindow: 10 * MINUTE_MS } };
+export const SIGN_IN_ROUTE_OPTIONS = { rateLimit: { max: 600, timeWindow: 10 * MINUTE_MS } };
 
 export function addAuthRoutes(router: Router, services: Services): void {
   router.addPrivilegedRoute(

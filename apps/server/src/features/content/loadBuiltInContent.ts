@@ -1,15 +1,9 @@
 import { builtInMovements } from '@coached/content/builtInMovements';
 import { libraryWorkouts } from '@coached/content/libraryWorkouts';
-import { indexMovements, type MovementById } from '@coached/domain/movement';
-import {
-  FOCUS_LABELS,
-  FORMAT_LABELS,
-  LEVEL_LABELS,
-  SETUP_LABELS,
-} from '@coached/domain/trainingOptions';
-import type { Workout } from '@coached/domain/workout';
+import { indexMovements } from '@coached/domain/movement';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { buildKeywords } from '../workouts/buildKeywords.ts';
 import { toWorkoutRow } from '../workouts/workoutRow.ts';
 
 /** Returns the assignments that make an upsert overwrite every column of `rows`. */
@@ -18,18 +12,6 @@ function assignExcludedColumns(rows: readonly object[]): Record<string, RawBuild
   return Object.fromEntries(
     columns.map((column) => [column, sql.ref<never>(`excluded.${column}`)]),
   );
-}
-
-function buildKeywords(workout: Workout, movementById: MovementById): string {
-  const movements = workout.blocks.flatMap(({ movementId }) => movementById.get(movementId) ?? []);
-  return [
-    FOCUS_LABELS[workout.focus],
-    LEVEL_LABELS[workout.level],
-    FORMAT_LABELS[workout.format],
-    SETUP_LABELS[workout.setup],
-    // The plural contains the singular, so a search for either finds it.
-    ...movements.flatMap(({ name, aliases }) => [name, ...aliases]).map((name) => `${name}s`),
-  ].join(' ');
 }
 
 /** Inserts or updates the catalog and the library by id, and archives workouts that have left it. */

@@ -1,9 +1,9 @@
 import type { StoredLog } from '@coached/api/endpoints/logs';
 import type { WorkoutLog } from '@coached/domain/workoutLog';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/tables.ts';
-import { PAGE_ROW_LIMIT, type CreationKey } from '../../http/pagination.ts';
+import { selectPage, type CreationKey } from '../../http/pagination.ts';
 
 export function selectOwnLogs(
   database: Database,
@@ -37,11 +37,7 @@ export function listLogs(
   userId: string,
   afterKey: CreationKey | null,
 ): Promise<(StoredLog & CreationKey)[]> {
-  let query = selectOwnLogs(database, userId);
-  if (afterKey) {
-    query = query.where(sql`(created_at, id)`, '<', sql`(${afterKey.createdAt}, ${afterKey.id})`);
-  }
-  return query.orderBy('createdAt', 'desc').orderBy('id', 'desc').limit(PAGE_ROW_LIMIT).execute();
+  return selectPage(selectOwnLogs(database, userId), afterKey).execute();
 }
 
 export async function isLogDeleted(
@@ -65,7 +61,7 @@ export async function upsertLog(
   log: WorkoutLog,
 ): Promise<StoredLog> {
   const { rpe, loads, note, adaptation, ...publicFields } = log;
-  const { id, revision } = await database
+  const storedFields = await database
     .insertInto('workoutLogs')
     .values({ ...publicFields, userId, isAdapted: adaptation !== null })
     .onConflict((conflict) =>
@@ -74,7 +70,8 @@ export async function upsertLog(
         revision: builder.ref('excluded.revision'),
       })),
     )
-    .returning(['id', 'revision'])
+    // PostgreSQL returns the client's ids in lower case, as every later read does.
+    .returning(['id', 'revision', 'clientId', 'workoutId'])
     .executeTakeFirstOrThrow();
 
   const privateFields = {
@@ -88,7 +85,7 @@ export async function upsertLog(
     .values({ ...privateFields, userId, clientId: log.clientId })
     .onConflict((conflict) => conflict.columns(['userId', 'clientId']).doUpdateSet(privateFields))
     .execute();
-  return { ...log, id, userId, revision };
+  return { ...log, ...storedFields, userId };
 }
 
 export async function deleteLogRow(
