@@ -19,7 +19,7 @@ export async function enterText(label: string, text: string) {
 }
 
 export async function setSwitch(label: string, isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', isOn);
+  await fireEvent.press(await screen.findByRole('switch', { name: label, checked: !isOn }));
 }
 
 /** Opens the field `label` and picks `{ date }` or `{ time }`. */

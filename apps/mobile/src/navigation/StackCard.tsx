@@ -63,6 +63,7 @@ export function StackCard({
 
   return (
     <Animated.View
+      testID="stack-card"
       onAccessibilityEscape={requestBackNavigation}
       style={{ flex: 1, backgroundColor: colors.background, transform: [{ translateX }] }}
     >

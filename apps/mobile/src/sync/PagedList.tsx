@@ -1,14 +1,13 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import type { FlatListProps } from 'react-native';
 import { Button } from '../ui/Button.tsx';
 import { LoadingState } from '../ui/LoadingState.tsx';
-import { ListContent } from '../ui/scrolling.tsx';
+import { ListContent, type ListContentProps } from '../ui/scrolling.tsx';
 import { QueryPlaceholder } from './QueryPlaceholder.tsx';
 import { usePullToRefresh } from './usePullToRefresh.ts';
 
-type PagedListProps<Item> = Partial<FlatListProps<Item>> &
-  Pick<FlatListProps<Item>, 'renderItem' | 'keyExtractor'> & {
+type PagedListProps<Item> = Partial<ListContentProps<Item>> &
+  Pick<ListContentProps<Item>, 'renderItem' | 'keyExtractor'> & {
     query: UseInfiniteQueryResult<Item[]>;
     /** Shown when the query succeeded with no items. */
     emptyState: ReactElement;

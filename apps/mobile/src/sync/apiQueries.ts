@@ -76,7 +76,7 @@ export function setCachedResponse<T extends Endpoint>(
   const queryKey = getQueryKey(endpoint, input);
   // A request in flight was sent before `response` and would overwrite it.
   void queryClient.cancelQueries({ queryKey, exact: true });
-  queryClient.setQueryData(queryKey, response);
+  queryClient.setQueryData(queryKey, () => response);
 }
 
 /** Marks every response of `endpoints` as stale, and waits for the visible ones to be refetched. */

@@ -2,7 +2,10 @@ import { isTransientError } from '@coached/api/errors';
 import { DAY_MS, SECOND_MS } from '@coached/domain/duration';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../platform/keyValueStorage.ts';
 
 /** Change this when the app starts to rely on a response field that older caches lack. */
@@ -35,11 +38,21 @@ function shouldPersistQuery(query: Query): boolean {
   return query.state.data !== undefined && query.meta?.isTransient !== true && isRecent;
 }
 
+/** An unreadable cache is treated as one of another format version, which the persister discards. */
+function parseCache(text: string): PersistedClient {
+  try {
+    // The persister wrote `text`, and checks its format version next.
+    return JSON.parse(text) as PersistedClient;
+  } catch {
+    return { timestamp: 0, buster: 'unreadable', clientState: { mutations: [], queries: [] } };
+  }
+}
+
 export function createPersistOptions(
   storage: KeyValueStorage,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache', deserialize: parseCache }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },

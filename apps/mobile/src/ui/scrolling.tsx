@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, RefreshControl, ScrollView, StyleSheet, type FlatListProps } from 'react-native';
 import { SPACING } from './tokens.ts';
 
@@ -23,11 +23,13 @@ export function ScrollContent({
   );
 }
 
+export type ListContentProps<Item> = FlatListProps<Item> & {
+  ref?: Ref<FlatList<Item>>;
+  refresh?: PullToRefresh;
+};
+
 /** The virtualized body of a screen. */
-export function ListContent<Item>({
-  refresh,
-  ...listProps
-}: FlatListProps<Item> & { refresh?: PullToRefresh }): ReactElement {
+export function ListContent<Item>({ refresh, ...listProps }: ListContentProps<Item>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
