@@ -11,7 +11,7 @@ const DAYJS_TIMEZONE = {
 };
 
 const IMPURE_MODULES = {
-  regex: '^(?!\\.|(dayjs|pure-rand|zod)(/|$))',
+  regex: '^(?!\\.|(dayjs|fastest-levenshtein|pure-rand|zod)(/|$))',
   message: 'The domain package imports no React, Node or network module.',
 };
 
