@@ -1,26 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  deleteLogEndpoint,
-  editLogEndpoint,
-  listLogRevisionsEndpoint,
-  listLogsEndpoint,
-} from '@coached/api/endpoints/logs';
+import { listLogRevisionsEndpoint, listLogsEndpoint } from '@coached/api/endpoints/logs';
 import { describe, expect, test } from 'vitest';
+import { deleteLog, editLog, listLogs } from '../../../test/logFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = await setUpTestServer();
-
-async function listLogs(member) {
-  return (await member.call(listLogsEndpoint, { query: {} })).items;
-}
-
-function editLog(member, { clientId }, body) {
-  return member.call(editLogEndpoint, { params: { clientId }, body });
-}
-
-function deleteLog(member, { clientId }) {
-  return member.call(deleteLogEndpoint, { params: { clientId } });
-}
 
 describe('saving', () => {
   test('stores one log for concurrent requests with one clientId', async () => {
@@ -89,6 +73,22 @@ describe('saving', () => {
       status: 400,
       message: expect.stringContaining(field),
     });
+  });
+});
+
+describe('at 2027-01-07T19:00Z in Pacific/Auckland', () => {
+  async function saveLogAtNoon(date: string) {
+    server.clock.setTime('2027-01-07T19:00:00Z');
+    const member = await server.createMember();
+    return member.saveLog({ startedAt: `${date}T12:00:00+13:00`, timezone: 'Pacific/Auckland' });
+  }
+
+  test('accepts a log on January 8', async () => {
+    await expect(saveLogAtNoon('2027-01-08')).resolves.toMatchObject({ localDate: '2027-01-08' });
+  });
+
+  test('rejects a log on January 9', async () => {
+    await expect(saveLogAtNoon('2027-01-09')).rejects.toMatchObject({ status: 400 });
   });
 });
 

@@ -1,15 +1,11 @@
-import { listLogsEndpoint } from '@coached/api/endpoints/logs';
 import { saveProfileEndpoint } from '@coached/api/endpoints/profile';
 import { getStreakEndpoint } from '@coached/api/endpoints/streaks';
 import { expect, test } from 'vitest';
+import { listLogs, saveLogsOn } from '../../../test/logFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { TEST_PROFILE } from '../../../test/testUsers.ts';
 
 const server = await setUpTestServer();
-
-function saveLogsOn(member, dates: string[]) {
-  return Promise.all(dates.map((date) => member.saveLog({ startedAt: `${date}T12:00:00Z` })));
-}
 
 function getStreak(member, query = {}) {
   return member.call(getStreakEndpoint, { params: { userId: member.userId }, query });
@@ -51,9 +47,7 @@ test('keeps the date of a log after the member changes time zone', async () => {
     body: { ...TEST_PROFILE, timezone: 'America/New_York' },
   });
 
-  expect((await member.call(listLogsEndpoint, { query: {} })).items).toMatchObject([
-    { localDate: '2027-01-10' },
-  ]);
+  expect(await listLogs(member)).toMatchObject([{ localDate: '2027-01-10' }]);
 });
 
 test('stores the streak of concurrent saves, with its expiry at local midnight', async () => {
