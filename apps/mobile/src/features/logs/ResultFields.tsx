@@ -1,7 +1,7 @@
 import type { WorkoutFormat } from '@coached/domain/trainingOptions';
 import type { ReactElement } from 'react';
 import { DurationField } from '../../forms/DurationField.tsx';
-import { bindTextField, type Form } from '../../forms/useForm.ts';
+import { bindTextField } from '../../forms/useForm.ts';
 import { ChipGroup } from '../../ui/ChipGroup.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { toNumberOptions } from '../../ui/option.ts';
@@ -9,12 +9,12 @@ import { Section } from '../../ui/Section.tsx';
 import { SwitchRow } from '../../ui/SwitchRow.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { LoadField } from './LoadField.tsx';
-import type { ResultValues } from './resultForm.ts';
+import type { ResultForm } from './resultForm.ts';
 import { ScoreFields } from './ScoreFields.tsx';
 
 const RPE_OPTIONS = toNumberOptions([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 
-type ResultFieldsProps = { form: Form<ResultValues>; format: WorkoutFormat; isAdapted: boolean };
+type ResultFieldsProps = { form: ResultForm; format: WorkoutFormat; isAdapted: boolean };
 
 export function ResultFields({ form, format, isAdapted }: ResultFieldsProps): ReactElement {
   const { values, setValue, getError } = form;

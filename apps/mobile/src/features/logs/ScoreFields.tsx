@@ -2,16 +2,16 @@ import { isScoredByTime } from '@coached/domain/score';
 import type { WorkoutFormat } from '@coached/domain/trainingOptions';
 import type { ReactElement } from 'react';
 import { DurationField } from '../../forms/DurationField.tsx';
-import { bindTextField, type Form } from '../../forms/useForm.ts';
+import { bindTextField } from '../../forms/useForm.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { TextField } from '../../ui/TextField.tsx';
-import type { ResultValues } from './resultForm.ts';
+import type { ResultForm } from './resultForm.ts';
 
 export function ScoreFields({
   form,
   format,
 }: {
-  form: Form<ResultValues>;
+  form: ResultForm;
   format: WorkoutFormat;
 }): ReactElement {
   if (isScoredByTime(format)) {

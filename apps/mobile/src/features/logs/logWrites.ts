@@ -1,7 +1,9 @@
 import { deleteLogEndpoint, editLogEndpoint, saveLogEndpoint } from '@coached/api/endpoints/logs';
 import { hasErrorCode } from '@coached/api/errors';
 import { logChangesSchema, workoutLogSchema } from '@coached/domain/workoutLog';
-import { defineWrite } from '../../sync/write.ts';
+import type { z } from 'zod';
+import { defineWrite, type Write } from '../../sync/write.ts';
+import type { WriteEntry } from '../../sync/writeQueue.ts';
 import { storeLogUpdates } from './syncedLogs.ts';
 
 const logReferenceSchema = workoutLogSchema.pick({ clientId: true, title: true });
@@ -40,7 +42,27 @@ export const deleteLogWrite = defineWrite({
   inputSchema: logReferenceSchema,
   describe: ({ title }) => `Delete the log “${title}”`,
   async send(account, { clientId }) {
-    await account.apiClient.call(deleteLogEndpoint, { params: { clientId } });
+    await account.apiClient
+      .call(deleteLogEndpoint, { params: { clientId } })
+      .catch((error: unknown) => {
+        // The server never stored a log whose save it refused.
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      });
     storeLogUpdates(account, [{ clientId, log: null }]);
   },
 });
+
+const LOG_WRITES: readonly Write[] = [saveLogWrite, editLogWrite, deleteLogWrite];
+
+/** A queued save, edit or deletion of a log. */
+export type LogWriteEntry = WriteEntry<z.infer<typeof logReferenceSchema>>;
+
+export function findLogWrite(entry: WriteEntry): Write | null {
+  return LOG_WRITES.find(({ kind }) => kind === entry.kind) ?? null;
+}
+
+export function isLogWriteEntry(entry: WriteEntry): entry is LogWriteEntry {
+  return findLogWrite(entry) !== null;
+}

@@ -4,15 +4,13 @@ import { atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 import isEqual from 'lodash/isEqual';
 import { isEntryOf, writeQueueAtom } from '../../sync/writeQueue.ts';
-import { deleteLogWrite, editLogWrite, saveLogWrite } from './logWrites.ts';
+import { deleteLogWrite, editLogWrite, isLogWriteEntry, saveLogWrite } from './logWrites.ts';
 import { syncedLogsAtom } from './syncedLogs.ts';
-
-const LOG_WRITE_KINDS = [saveLogWrite.kind, editLogWrite.kind, deleteLogWrite.kind];
 
 /** Keeps its identity while other entries change, so that figures are not derived again. */
 export const logWriteEntriesAtom = selectAtom(
   writeQueueAtom,
-  (entries) => entries.filter(({ kind }) => LOG_WRITE_KINDS.includes(kind)),
+  (entries) => entries.filter(isLogWriteEntry),
   isEqual,
 );
 

@@ -5,15 +5,12 @@ import {
   toNumberText,
   type DurationText,
 } from '@coached/domain/numberText';
-import {
-  convertFromMetric,
-  convertToMetric,
-  loadUnitSchema,
-  type LoadUnit,
-} from '@coached/domain/units';
+import { convertFromMetric, loadUnitSchema, type LoadUnit } from '@coached/domain/units';
 import { loadKgSchema } from '@coached/domain/workout';
 import { workoutLogSchema } from '@coached/domain/workoutLog';
 import { z } from 'zod';
+import type { Form } from '../../forms/useForm.ts';
+import { convertEditedValue } from './convertEditedValue.ts';
 
 const logFields = workoutLogSchema.shape;
 
@@ -37,6 +34,9 @@ export type ResultValues = {
   isShared: boolean;
 };
 
+/** Any form that has the fields of `ResultValues`. It may have others too. */
+export type ResultForm = Pick<Form<ResultValues>, 'values' | 'setValue' | 'getError'>;
+
 const loadFormSchema = z
   .object({
     movementId: z.string(),
@@ -44,11 +44,10 @@ const loadFormSchema = z
     text: numberTextSchema,
     initialLoadKg: z.number().nullable(),
   })
-  .transform(({ movementId, unit, text: load, initialLoadKg }) => {
-    // Converting an unchanged load back could round it up to a new record.
-    const isUnchanged = initialLoadKg !== null && convertFromMetric(initialLoadKg, unit) === load;
-    return { movementId, loadKg: isUnchanged ? initialLoadKg : convertToMetric(load ?? 0, unit) };
-  })
+  .transform(({ movementId, unit, text: load, initialLoadKg }) => ({
+    movementId,
+    loadKg: convertEditedValue(load ?? 0, unit, initialLoadKg),
+  }))
   .pipe(z.object({ movementId: z.string(), loadKg: loadKgSchema }));
 
 export const noteFormSchema = z

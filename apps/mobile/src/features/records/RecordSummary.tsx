@@ -1,0 +1,51 @@
+import type { PersonalRecord } from '@coached/domain/progress/calculateRecords';
+import { formatImprovement, formatRecord } from '@coached/domain/progress/formatRecord';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../ui/AppText.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { SPACING } from '../../ui/tokens.ts';
+import { getMovementName, useMovementById } from '../movements/useMovements.ts';
+import { useProfile } from '../profile/profileState.ts';
+
+/** The name and value of `record`, above `caption` and the improvement. */
+export function RecordSummary({
+  record,
+  caption,
+}: {
+  record: PersonalRecord;
+  caption: string;
+}): ReactElement {
+  const { movementId, log } = record;
+  const { loadUnit } = useProfile();
+  const movementById = useMovementById();
+  return (
+    <>
+      <Row>
+        <AppText variant="strong" style={styles.name}>
+          {movementId === null ? log.title : getMovementName(movementById, movementId)}
+        </AppText>
+        <AppText
+          variant="cardTitle"
+          color="record"
+          maxFontSizeMultiplier={1.4}
+          style={styles.value}
+        >
+          {formatRecord(record, loadUnit)}
+        </AppText>
+      </Row>
+      <Row gap="none" isWrapping style={styles.details}>
+        <AppText variant="secondary">{caption}</AppText>
+        <AppText variant="secondary" color={record.previousResult ? 'success' : 'muted'}>
+          {formatImprovement(record, loadUnit)}
+        </AppText>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  details: { justifyContent: 'space-between', columnGap: SPACING.medium },
+});
