@@ -8,6 +8,12 @@ const OFFLINE_GRACE_MS = DAY_MS;
 export const planSchema = z.enum(['monthly', 'annual']);
 export type Plan = z.infer<typeof planSchema>;
 
+/** The subscription products, which have the same ids in App Store Connect and the Play Console. */
+export const PRODUCT_ID_BY_PLAN: Record<Plan, string> = {
+  monthly: 'coached_monthly',
+  annual: 'coached_annual',
+};
+
 export const storeSchema = z.enum(['app_store', 'google_play']);
 export type Store = z.infer<typeof storeSchema>;
 
@@ -19,6 +25,8 @@ export const entitlementSchema = z.object({
   store: storeSchema.nullable(),
   trial: z.boolean(),
   expiresAt: timestampSchema.nullable(),
+  /** The next charge. Null when the subscription will not renew. */
+  renewsAt: timestampSchema.nullable(),
   isTrialEligible: z.boolean(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@coached/domain/duration';
 import { planSchema, type Plan } from '@coached/domain/entitlement';
-import { toTimestamp } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import type {
-  StoreVerifier,
+  AppStoreVerifier,
+  GooglePlayVerifier,
   VerifiedPurchase,
 } from '../../src/features/subscriptions/storeVerifier.ts';
 import { ApiError } from '../../src/http/ApiError.ts';
@@ -14,27 +14,34 @@ const DAY_COUNT_BY_PLAN: Record<Plan, number> = { monthly: 30, annual: 365 };
 
 const tokenPartsSchema = z.tuple([z.literal('test'), planSchema, z.uuid()]);
 
-/** Accepts `test:<plan>:<uuid>`. Like a real store, it makes each user's first purchase a trial. */
-export function createFakeStoreVerifier(clock: ServerDependencies['clock']): StoreVerifier {
+/**
+ * Accepts `test:<plan>:<uuid>`. Like a real store, it makes each user's first purchase a trial.
+ * Its subscriptions never renew, and it sends no notifications.
+ */
+export function createFakeStoreVerifier(
+  clock: ServerDependencies['clock'],
+): AppStoreVerifier & GooglePlayVerifier {
   const purchaseById = new Map<string, VerifiedPurchase>();
   const customerIds = new Set<string>();
 
-  function createPurchase(purchaseId: string, plan: Plan, userId: string): VerifiedPurchase {
-    const isTrial = !customerIds.has(userId);
+  function createPurchase(purchaseId: string, plan: Plan, buyerId: string): void {
+    const isTrial = !customerIds.has(buyerId);
     const dayCount = isTrial ? TRIAL_DAY_COUNT : DAY_COUNT_BY_PLAN[plan];
-    const purchase = {
-      purchaseId,
+    customerIds.add(buyerId);
+    purchaseById.set(purchaseId, {
+      status: 'active',
+      endsAtMs: clock.getNowMs() + dayCount * DAY_MS,
+      isAutoRenewing: false,
       plan,
       isTrial,
-      expiresAt: toTimestamp(clock.getNowMs() + dayCount * DAY_MS),
-    };
-    customerIds.add(userId);
-    purchaseById.set(purchaseId, purchase);
-    return purchase;
+      buyerId,
+      replacedPurchaseId: null,
+      needsAcknowledgement: false,
+    });
   }
 
   return {
-    verifyPurchase(purchaseToken, userId) {
+    identifyPurchase(purchaseToken, userId) {
       const tokenParts = tokenPartsSchema.safeParse(purchaseToken.split(':'));
       if (!tokenParts.success) {
         return Promise.reject(
@@ -42,9 +49,15 @@ export function createFakeStoreVerifier(clock: ServerDependencies['clock']): Sto
         );
       }
       const [, plan, purchaseId] = tokenParts.data;
-      return Promise.resolve(
-        purchaseById.get(purchaseId) ?? createPurchase(purchaseId, plan, userId),
-      );
+      if (!purchaseById.has(purchaseId)) {
+        createPurchase(purchaseId, plan, userId);
+      }
+      return Promise.resolve(purchaseId);
     },
+    fetchPurchase: (purchaseId) => Promise.resolve(purchaseById.get(purchaseId) ?? null),
+    verifyNotification: () =>
+      Promise.reject(new ApiError('unauthorized', 'the fake store sends no notifications')),
+    acknowledgePurchase: () => Promise.resolve(),
+    signTrialDenial: (plan) => `test:trial-denial:${plan}`,
   };
 }

@@ -1,0 +1,5 @@
+import { getEntitlementEndpoint } from '@coached/api/endpoints/subscription';
+
+export function fetchEntitlement(user) {
+  return user.call(getEntitlementEndpoint, {});
+}
