@@ -24,7 +24,7 @@ createRoot(rootElement).render(
       cssVariablesResolver={resolveCssVariables}
       forceColorScheme="light"
     >
-      <Notifications position="bottom-center" />
+      <Notifications position="top-center" />
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>

@@ -7,6 +7,12 @@ import { queryClient } from './queryClient.ts';
 
 const ERROR_DISPLAY_MS = 10_000;
 
+export type ApiMutation<T extends Endpoint> = UseMutationResult<
+  EndpointResponse<T>,
+  Error,
+  EndpointInput<T>
+>;
+
 type MutationOptions<Response> = {
   /** Shown as a notification. */
   successText?: string;
@@ -24,7 +30,7 @@ export function useApiMutation<T extends Endpoint>(
     onSuccess,
     describeError = getErrorText,
   }: MutationOptions<EndpointResponse<T>> = {},
-): UseMutationResult<EndpointResponse<T>, Error, EndpointInput<T>> {
+): ApiMutation<T> {
   return useMutation({
     mutationFn: (input: EndpointInput<T>) => apiClient.call(endpoint, input),
     async onSuccess(response) {

@@ -7,7 +7,6 @@ import { createPageSchema, cursorSchema } from '../page.ts';
 export const workoutParamsSchema = z.object({ workoutId: z.uuid().toLowerCase() });
 
 const coachWorkoutSchema = workoutSchema.extend({
-  isArchived: z.boolean(),
   /** When true, saving other blocks or another format replaces the workout with a new one. */
   hasLogs: z.boolean(),
 });

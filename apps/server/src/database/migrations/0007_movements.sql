@@ -35,7 +35,7 @@ comment on column movements.focus_tags is '@type trainingOptions.Focus[]';
 comment on column movements.setups is '@type trainingOptions.Setup[]';
 comment on column movements.sections is '@type movement.WorkoutSection[]';
 comment on column movements.avoid_tags is '@type movement.AvoidTag[]';
-create index on movements (coach_id) where not is_built_in;
+create index on movements (coach_id);
 
 -- The read policy is in the workout_access migration.
 alter table movements enable row level security;

@@ -1,11 +1,11 @@
-import type { Movement } from '@coached/domain/movement';
+import { getPosterFileName, type Movement } from '@coached/domain/movement';
 import { Box, Image } from '@mantine/core';
 import type { ReactElement } from 'react';
 
 type MovementPosterProps = { movement: Movement | undefined; size: number };
 
 export function getPosterUrl({ demoSlug }: Movement): string {
-  return `/demos/${demoSlug}.jpg`;
+  return `/demos/${getPosterFileName(demoSlug)}`;
 }
 
 export function MovementPoster({ movement, size }: MovementPosterProps): ReactElement {

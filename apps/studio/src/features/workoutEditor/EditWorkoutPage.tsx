@@ -1,7 +1,22 @@
-// SCAFFOLD for studio: replace this file.
+import { getCoachWorkoutEndpoint } from '@coached/api/endpoints/studioWorkouts';
 import type { ReactElement } from 'react';
-import { Page } from '../../ui/Page.tsx';
+import { useParams } from 'react-router';
+import { useApiQuery } from '../../api/useApiQuery.ts';
+import { QueryContent } from '../../ui/QueryContent.tsx';
+import { WorkoutEditor } from './WorkoutEditor.tsx';
 
 export function EditWorkoutPage(): ReactElement {
-  return <Page title="EditWorkout" />;
+  const { workoutId = '' } = useParams();
+  const workoutQuery = useApiQuery(getCoachWorkoutEndpoint, { params: { workoutId } });
+  return (
+    <QueryContent query={workoutQuery}>
+      {(workout) => (
+        <WorkoutEditor
+          title="Edit workout"
+          source={{ draftName: workoutId, workoutId, initialContent: workout }}
+          hasLogs={workout.hasLogs}
+        />
+      )}
+    </QueryContent>
+  );
 }

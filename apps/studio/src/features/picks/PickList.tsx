@@ -1,0 +1,69 @@
+import {
+  removePickEndpoint,
+  reorderPicksEndpoint,
+  type StudioPick,
+} from '@coached/api/endpoints/studioPicks';
+import type { Workout } from '@coached/domain/workout';
+import { Badge, Button, Group } from '@mantine/core';
+import { CalendarClock } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useApiMutation } from '../../api/useApiMutation.ts';
+import { ListItemControls } from '../../ui/ListItemControls.tsx';
+import { RowList } from '../../ui/RowList.tsx';
+import { WorkoutLabel } from '../workouts/WorkoutLabel.tsx';
+
+const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const DATE_TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
+
+type PickListProps = { picks: StudioPick[]; onReschedule: (workout: Workout) => void };
+
+export function PickList({ picks, onReschedule }: PickListProps): ReactElement {
+  const reorderPicks = useApiMutation(reorderPicksEndpoint);
+  const removePick = useApiMutation(removePickEndpoint, { successText: 'Pick removed.' });
+  const orderedPicks = reorderPicks.isPending
+    ? reorderPicks.variables.body.workoutIds.flatMap((id) =>
+        picks.filter(({ workout }) => workout.id === id),
+      )
+    : picks;
+
+  return (
+    <RowList label="Picks" items={orderedPicks} getKey={({ workout }) => workout.id}>
+      {(pick) => (
+        <>
+          <WorkoutLabel workout={pick.workout} isLinked />
+          <Group gap="xs" ml="auto">
+            {pick.isScheduled ? (
+              <Button
+                variant="light"
+                color="info"
+                size="xs"
+                leftSection={<CalendarClock size={14} />}
+                onClick={() => onReschedule(pick.workout)}
+              >
+                Scheduled for {DATE_TIME_FORMAT.format(Date.parse(pick.publishedAt))}
+              </Button>
+            ) : (
+              <Badge color="success">
+                Published {DATE_FORMAT.format(Date.parse(pick.publishedAt))}
+              </Badge>
+            )}
+            <ListItemControls
+              name={pick.workout.title}
+              items={orderedPicks}
+              item={pick}
+              onReorder={(items) =>
+                reorderPicks.mutate({
+                  body: { workoutIds: items.map(({ workout }) => workout.id) },
+                })
+              }
+              onRemove={() => removePick.mutate({ params: { workoutId: pick.workout.id } })}
+            />
+          </Group>
+        </>
+      )}
+    </RowList>
+  );
+}
