@@ -13,12 +13,16 @@ export type PlanOffer = {
   trialLength: string | null;
 };
 
-/** `pending` means that the store awaits a payment or an approval. */
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
+/**
+ * `pending` means that the store awaits a payment or an approval. `unconfirmed` means that the
+ * store completed the purchase, but the backend could not verify it yet.
+ */
+export type PurchaseOutcome = 'purchased' | 'pending' | 'unconfirmed' | 'cancelled';
 
 export type Subscriptions = {
-  /** Submits purchases that complete outside `purchase`. Returns the function that stops this. */
+  /** Receives the store's results, also those of `purchase`. Returns the function that stops this. */
   observePurchases(): () => void;
+  /** Resolves to an empty list when the store returns no products. */
   fetchPlanOffers(): Promise<PlanOffer[]>;
   purchase(plan: Plan): Promise<PurchaseOutcome>;
   restore(): Promise<void>;
@@ -45,6 +49,8 @@ export async function fetchEntitlement({
 export async function submitPurchase(
   { apiClient, onEntitlement }: SubscriptionsContext,
   purchase: { store: Store; purchaseToken: string },
-): Promise<void> {
-  onEntitlement(await apiClient.call(submitPurchaseEndpoint, { body: purchase }));
+): Promise<Entitlement> {
+  const entitlement = await apiClient.call(submitPurchaseEndpoint, { body: purchase });
+  onEntitlement(entitlement);
+  return entitlement;
 }

@@ -1,5 +1,7 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
+import { navigationAtom, StackEntryKeyContext } from '../../navigation/navigationAtoms.ts';
+import { findTopEntry } from '../../navigation/stack.ts';
 import { StackScreen } from '../../navigation/StackScreen.tsx';
 import { useNavigation } from '../../navigation/useNavigation.ts';
 import { entitlementStatusAtom } from './entitlementState.ts';
@@ -11,15 +13,18 @@ export function PaywallScreen({ purpose }: { purpose: string }): ReactElement {
   const store = useStore();
   const status = useAtomValue(entitlementStatusAtom);
   const { closeScreen } = useNavigation();
+  const { stack } = useAtomValue(navigationAtom);
+  // The screen stays mounted while it is covered, and during the animation after Close.
+  const isTopScreen = findTopEntry(stack)?.key === use(StackEntryKeyContext);
 
   useEffect(() => {
-    if (status === 'active') {
+    if (status === 'active' && isTopScreen) {
       const attemptedAction = store.get(attemptedActionAtom);
       store.set(attemptedActionAtom, null);
       closeScreen();
       attemptedAction?.run();
     }
-  }, [status, store, closeScreen]);
+  }, [status, isTopScreen, store, closeScreen]);
 
   if (status === 'unverified') {
     return (

@@ -15,6 +15,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
 import { subscriptionsAtom } from './entitlementState.ts';
+import { NoPlansState } from './NoPlansState.tsx';
 import { PlanCard } from './PlanCard.tsx';
 import { formatRenewalTerms } from './planText.ts';
 import { usePurchaseActions } from './usePurchaseActions.ts';
@@ -86,7 +87,9 @@ export function PlanSelection({ purpose }: { purpose: string }): ReactElement {
         <AppText variant="screenTitle" role="heading">
           Subscribe to {purpose}
         </AppText>
-        {offers ? (
+        {!offers && <QueryPlaceholder query={offersQuery} />}
+        {offers?.length === 0 && <NoPlansState query={offersQuery} />}
+        {offers && selectedOffer && (
           <Row role="radiogroup" aria-label="Plan" isWrapping style={{ alignItems: 'stretch' }}>
             {offers.map((offer) => (
               <PlanCard
@@ -97,8 +100,6 @@ export function PlanSelection({ purpose }: { purpose: string }): ReactElement {
               />
             ))}
           </Row>
-        ) : (
-          <QueryPlaceholder query={offersQuery} />
         )}
         <Column>
           {BENEFITS.map((benefit) => (

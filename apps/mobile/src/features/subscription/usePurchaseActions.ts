@@ -2,10 +2,18 @@ import { getErrorText } from '@coached/api/getErrorText';
 import type { Plan } from '@coached/domain/entitlement';
 import { useMutation } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import type { Subscriptions } from '../../platform/subscriptions.ts';
+import type { PurchaseOutcome, Subscriptions } from '../../platform/subscriptions.ts';
 import { subscriptionsAtom } from './entitlementState.ts';
 
 type PurchaseRequest = Plan | 'restore';
+
+const MESSAGE_BY_OUTCOME: Record<PurchaseOutcome, string | null> = {
+  purchased: null,
+  cancelled: null,
+  pending: 'Your purchase is waiting for approval. Everything unlocks once the store confirms it.',
+  unconfirmed:
+    'Your purchase went through, but we couldn’t confirm it yet. Tap Restore in a moment. You won’t be charged again.',
+};
 
 /** Resolves to what the member must be told, if anything. */
 async function runPurchaseRequest(
@@ -18,10 +26,7 @@ async function runPurchaseRequest(
       ? null
       : 'No active subscription was found for this store account.';
   }
-  const outcome = await subscriptions.purchase(request);
-  return outcome === 'pending'
-    ? 'Your purchase is waiting for approval. Everything unlocks once the store confirms it.'
-    : null;
+  return MESSAGE_BY_OUTCOME[await subscriptions.purchase(request)];
 }
 
 type PurchaseActions = {
