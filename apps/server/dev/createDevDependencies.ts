@@ -18,6 +18,9 @@ export function createDevDependencies(
     tokenSecret: 'development-only-token-secret-0123456789',
     trustedProxyCount: 0,
     storeVerifiers: { app_store: storeVerifier, google_play: storeVerifier },
+    pushSenders: {},
+    operatorEmail: 'operator@example.com',
+    studioDirectory: null,
     ...options,
   };
 }

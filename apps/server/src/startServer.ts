@@ -1,10 +1,11 @@
+import type { FastifyPluginCallback } from 'fastify';
 import { createServer, type Server } from './createServer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import type { ServerDependencies } from './services.ts';
 
 export type RunningServer = Server & {
   url: string;
-  /** Waits for running requests and jobs, then ends the pool. */
+  /** Waits for running requests and jobs, then closes the push senders and the pool. */
   stop: () => Promise<void>;
 };
 
@@ -12,8 +13,12 @@ export type RunningServer = Server & {
 export async function startServer(
   dependencies: ServerDependencies,
   address: { host: string; port: number },
+  plugins: FastifyPluginCallback[] = [],
 ): Promise<RunningServer> {
   const server = await createServer(dependencies);
+  for (const plugin of plugins) {
+    await server.http.register(plugin);
+  }
   const url = await server.http.listen(address);
   const jobRunner = await startJobRunner(server.services);
   return {
@@ -22,6 +27,9 @@ export async function startServer(
     stop: async () => {
       await jobRunner.stop();
       await server.http.close();
+      for (const sender of Object.values(dependencies.pushSenders)) {
+        await sender.close?.();
+      }
       await dependencies.pool.end();
     },
   };

@@ -3,6 +3,7 @@ import { sendRequest } from '@coached/api/sendRequest';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createDevDependencies } from '../dev/createDevDependencies.ts';
+import { createFakePushService } from '../dev/fakes/fakePushService.ts';
 import { createServer } from '../src/createServer.ts';
 import { runAsUser } from '../src/database/runAsUser.ts';
 import { buildRunnerOptions } from '../src/jobs/jobRunner.ts';
@@ -21,8 +22,14 @@ export async function startTestServer(
   const clock = createTestClock();
   const sentEmails: Email[] = [];
   const mailer = { sendEmail: async (email: Email) => void sentEmails.push(email) };
+  const pushService = createFakePushService();
   const server = await createServer(
-    createDevDependencies(databaseUrl, { clock, mailer, ...overrides }),
+    createDevDependencies(databaseUrl, {
+      clock,
+      mailer,
+      pushSenders: pushService.senders,
+      ...overrides,
+    }),
   );
   const { services } = server;
   const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
@@ -36,6 +43,7 @@ export async function startTestServer(
     url,
     clock,
     sentEmails,
+    takePushMessages: pushService.takeMessages,
     database: services.database,
     /** Sends a request without an access token. */
     call: <T extends Endpoint>(endpoint: T, input: EndpointInput<T>) =>
@@ -44,8 +52,8 @@ export async function startTestServer(
     /** Runs `callback` with the transaction that a request of `user` would get. */
     async runAs(user: { accessToken: string }, callback) {
       const nowMs = clock.getNowMs();
-      const { authSubject } = await services.accessTokens.verifyToken(user.accessToken, nowMs);
-      return runAsUser(services.database, { authSubject, nowMs }, callback);
+      const claims = await services.accessTokens.verifyToken(user.accessToken, nowMs);
+      return runAsUser(services.database, { ...claims, nowMs }, callback);
     },
     async stop() {
       await server.http.close();

@@ -1,11 +1,14 @@
 import type { EntitlementTerm } from '@coached/domain/entitlement';
 import { toTimestamp, type Timestamp } from '@coached/domain/zonedTime';
 import { sql } from 'kysely';
+import type { AccessTokenClaims } from '../features/auth/accessTokens.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Database } from './database.ts';
 
 export type Caller = {
   userId: string;
+  /** The session that issued the access token. It may have been revoked since. */
+  sessionId: string;
   /** The caller's own coach id. Null for a member. */
   coachId: string | null;
   /** The time zone of the profile, or UTC before onboarding. */
@@ -13,7 +16,7 @@ export type Caller = {
   entitlementTerm: EntitlementTerm | null;
 };
 
-type CallerRow = Omit<Caller, 'entitlementTerm'> & {
+type CallerRow = Omit<Caller, 'sessionId' | 'entitlementTerm'> & {
   isSuspended: boolean;
   hasEntitlement: boolean;
   entitlementExpiresAt: Timestamp | null;
@@ -22,7 +25,7 @@ type CallerRow = Omit<Caller, 'entitlementTerm'> & {
 /** Runs `callback` in a transaction that is under row-level security as the user `authSubject`. */
 export function runAsUser<Result>(
   database: Database,
-  { authSubject, nowMs }: { authSubject: string; nowMs: number },
+  { authSubject, sessionId, nowMs }: AccessTokenClaims & { nowMs: number },
   callback: (transaction: Database, caller: Caller) => Result | Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
@@ -39,6 +42,6 @@ export function runAsUser<Result>(
     }
     const { userId, coachId, timezone } = row;
     const entitlementTerm = row.hasEntitlement ? { expiresAt: row.entitlementExpiresAt } : null;
-    return callback(transaction, { userId, coachId, timezone, entitlementTerm });
+    return callback(transaction, { userId, sessionId, coachId, timezone, entitlementTerm });
   });
 }

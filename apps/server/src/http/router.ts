@@ -5,6 +5,7 @@ import type { RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import type { Database } from '../database/database.ts';
 import { runAsUser, type Caller } from '../database/runAsUser.ts';
+import type { LiveEvent } from '../features/live/liveEvents.ts';
 import type { Services } from '../services.ts';
 import { ApiError } from './ApiError.ts';
 
@@ -22,8 +23,8 @@ type Handler<T extends Endpoint, Resources> = (
 export type RouteResources = {
   /** Under row-level security as the caller. It commits when the handler returns. */
   transaction: Database;
-  /** Registers a side effect that must not happen when the transaction rolls back. */
-  runAfterCommit: (callback: () => void) => void;
+  /** Publishes `event` after the transaction commits, and never when it rolls back. */
+  publishEvent: (event: LiveEvent) => void;
 };
 
 type PrivilegedResources = { database: Database; request: FastifyRequest; reply: FastifyReply };
@@ -84,7 +85,7 @@ function callHandler<T extends Endpoint, Resources>(
 
 export function createRouter(
   server: FastifyInstance,
-  { database, clock, accessTokens }: Services,
+  { database, clock, accessTokens, liveEvents }: Services,
 ): Router {
   const endpoints: Endpoint[] = [];
 
@@ -95,8 +96,8 @@ export function createRouter(
     callback: (transaction: Database, caller: Caller) => Result | Promise<Result>,
   ): Promise<Result> {
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const { authSubject } = await accessTokens.verifyToken(accessToken, nowMs);
-    return runAsUser(database, { authSubject, nowMs }, (transaction, caller) => {
+    const claims = await accessTokens.verifyToken(accessToken, nowMs);
+    return runAsUser(database, { ...claims, nowMs }, (transaction, caller) => {
       assertAccess(endpoint, caller, nowMs);
       return callback(transaction, caller);
     });
@@ -125,15 +126,15 @@ export function createRouter(
     addRoute(endpoint, handler) {
       registerRoute(endpoint, {}, async (request) => {
         const nowMs = clock.getNowMs();
-        const callbacks: (() => void)[] = [];
-        const runAfterCommit = (callback: () => void): void => {
-          callbacks.push(callback);
+        const events: LiveEvent[] = [];
+        const publishEvent = (event: LiveEvent): void => {
+          events.push(event);
         };
         const response = await runAsCaller(endpoint, request, nowMs, (transaction, caller) =>
-          callHandler(handler, request, { ...caller, nowMs, transaction, runAfterCommit }),
+          callHandler(handler, request, { ...caller, nowMs, transaction, publishEvent }),
         );
-        for (const callback of callbacks) {
-          callback();
+        for (const event of events) {
+          liveEvents.publish(event);
         }
         return response;
       });

@@ -1,6 +1,7 @@
 // The server for tests that run in another process: the phone's Jest tests and Playwright.
 import { fastify } from 'fastify';
 import { createDevDependencies } from '../../dev/createDevDependencies.ts';
+import { createFakePushService } from '../../dev/fakes/fakePushService.ts';
 import { startInbox } from '../../dev/inbox.ts';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.ts';
 import { startServer } from '../../src/startServer.ts';
@@ -13,11 +14,16 @@ import { createPreparedDatabase } from '../testDatabase.ts';
 const clockOffsetMs = Date.parse(TEST_START_TIME) - Date.now();
 const database = await createPreparedDatabase();
 const inbox = await startInbox({ smtpPort: await findFreePort(), webPort: await findFreePort() });
+const pushService = createFakePushService();
 const dependencies = createDevDependencies(database.url, {
   clock: { getNowMs: () => Date.now() + clockOffsetMs },
+  studioDirectory: process.env.STUDIO_DIRECTORY ?? null,
+  pushSenders: pushService.senders,
   mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: 'no-reply@example.com' }),
 });
-const server = await startServer(dependencies, { host: '127.0.0.1', port: 0 });
+const server = await startServer(dependencies, { host: '127.0.0.1', port: 0 }, [
+  pushService.deliveryPlugin,
+]);
 
 const steps = createPrivilegedSteps(server.services);
 const stepServer = fastify().post('/:stepName', async ({ params, body }) => ({
