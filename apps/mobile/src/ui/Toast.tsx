@@ -20,7 +20,7 @@ export function Toast({
       onPress={onPress}
       style={[styles.toast, { top: insets.top + SPACING.small, backgroundColor: colors.text }]}
     >
-      <AppText variant="label" color="background">
+      <AppText variant="label" color="background" numberOfLines={4}>
         {message}
       </AppText>
     </Touchable>

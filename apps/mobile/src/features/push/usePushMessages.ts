@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useAccount } from '../../account/account.ts';
+import { noticeAtom } from '../../navigation/noticeAtom.ts';
+import { useNavigation } from '../../navigation/useNavigation.ts';
+import { timerPositionAtom } from '../session/sessionAtoms.ts';
+import { getPushDestination } from './getPushDestination.ts';
+import { usePushRegistration } from './usePushRegistration.ts';
+
+/** Registers the device, announces foreground messages and opens the item of a tapped one. */
+export function usePushMessages(): void {
+  const { platform, apiClient, queryClient, store } = useAccount();
+  const { pushRoute, openTab } = useNavigation();
+  const [channel] = useState(() => platform.createPushChannel({ apiClient }));
+  usePushRegistration(channel);
+
+  useEffect(
+    () =>
+      channel.subscribeToMessages((message) => {
+        void queryClient.invalidateQueries();
+        // A notice would cover the Session Player.
+        if (store.get(timerPositionAtom) === null) {
+          store.set(noticeAtom, {
+            message: message.body ? `${message.title}\n${message.body}` : message.title,
+            ...getPushDestination(message),
+          });
+        }
+      }),
+    [channel, queryClient, store],
+  );
+
+  useEffect(
+    () =>
+      channel.subscribeToTaps((message) => {
+        void queryClient.invalidateQueries();
+        const destination = getPushDestination(message);
+        if ('route' in destination) {
+          pushRoute(destination.route);
+        } else {
+          openTab(destination.tabName);
+        }
+      }),
+    [channel, queryClient, pushRoute, openTab],
+  );
+}
