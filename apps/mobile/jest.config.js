@@ -12,6 +12,8 @@ const createProject = (platform) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['dev', 'src', 'test'],
+  // A file named *.ios.test.ts or *.android.test.ts runs on that platform only.
+  testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
   testEnvironment: './test/setup/SkiaEnvironment.js',
   resolver: './test/setup/resolver.js',
   setupFilesAfterEnv: ['./test/setup/setUpTestFile.ts'],
