@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { createAuthenticator, type AuthSession } from '../account/authenticator.ts';
+import { cancelReminders } from '../features/calendar/reminders.ts';
 import { SignInScreen } from '../features/signIn/SignInScreen.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { createQueryClient } from '../sync/queryClient.ts';
@@ -25,6 +26,12 @@ export function AuthGate(): ReactElement {
   }, [authenticator, platform]);
 
   useEffect(() => platform.crashReporter.setUserId(session?.userId ?? null), [platform, session]);
+
+  useEffect(() => {
+    if (session === null) {
+      cancelReminders(platform);
+    }
+  }, [platform, session]);
 
   if (session === undefined) {
     return <Screen>{null}</Screen>;

@@ -26,3 +26,12 @@ test('Today shows 0/4 after onboarding with 4 days per week', async () => {
 
   expect(await screen.findByText('0/4')).toBeOnTheScreen();
 });
+
+test('the generator defaults to the setup and length from onboarding', async () => {
+  await onboardWithFourDaysAndDumbbells();
+
+  await pressButton('Generate');
+
+  expect(await screen.findByRole('radio', { name: 'Dumbbell' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '20' })).toBeChecked();
+});

@@ -9,18 +9,20 @@ import { SPACING } from '../../ui/tokens.ts';
 import { useOpenWorkout } from './useWorkout.ts';
 import { WorkoutPoster } from './WorkoutPoster.tsx';
 
-/** A full-width row that opens Workout Detail. `badge` shows a status, such as "Done". */
-export function WorkoutCard({
-  workout,
-  badge,
-}: {
+type WorkoutCardProps = {
   workout: Workout;
+  /** Shows a status, such as "Done". */
   badge?: ReactElement;
-}): ReactElement {
+  /** By default, a tap opens Workout Detail. */
+  onPress?: () => void;
+};
+
+/** A full-width row with the poster, title and summary of a workout. */
+export function WorkoutCard({ workout, badge, onPress }: WorkoutCardProps): ReactElement {
   const openWorkout = useOpenWorkout();
   return (
     <Card
-      onPress={() => openWorkout(workout)}
+      onPress={onPress ?? (() => openWorkout(workout))}
       style={{ flexDirection: 'row', alignItems: 'center', padding: SPACING.small }}
     >
       <WorkoutPoster workout={workout} style={{ width: 88, height: 88 }} />

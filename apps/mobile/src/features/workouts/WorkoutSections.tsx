@@ -1,8 +1,11 @@
-import { formatTiming } from '@coached/domain/formatWorkout';
+import { formatTiming, joinDetails } from '@coached/domain/formatWorkout';
+import { formatCount } from '@coached/domain/text';
 import { FORMAT_LABELS, type WorkoutFormat } from '@coached/domain/trainingOptions';
 import type { Block, Workout } from '@coached/domain/workout';
-import type { ReactElement, ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '../../ui/AppText.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -16,9 +19,22 @@ const FORMAT_HINTS: Record<WorkoutFormat, string> = {
   ladder: 'Do every movement for the reps of a rung, then take the next rung.',
 };
 
-function DrillSection({ title, blocks }: { title: string; blocks: Block[] }): ReactElement | null {
+type DrillSectionProps = { title: string; blocks: Block[]; startsCollapsed: boolean };
+
+function DrillSection({ title, blocks, startsCollapsed }: DrillSectionProps): ReactElement | null {
+  const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
   if (blocks.length === 0) {
     return null;
+  }
+  if (isCollapsed) {
+    return (
+      <Button
+        icon={ChevronDown}
+        label={joinDetails([title, formatCount(blocks.length, 'movement')])}
+        onPress={() => setIsCollapsed(false)}
+        style={{ justifyContent: 'flex-start' }}
+      />
+    );
   }
   return (
     <Section title={title}>
@@ -34,16 +50,22 @@ function DrillSection({ title, blocks }: { title: string; blocks: Block[] }): Re
 type WorkoutSectionsProps = {
   workout: Workout;
   /** Returns a control for the row of a main block. */
-  renderBlockAction?: (blockIndex: number) => ReactNode;
+  renderBlockAction?: (block: Block, blockIndex: number) => ReactNode;
 };
 
 export function WorkoutSections({
   workout,
   renderBlockAction,
 }: WorkoutSectionsProps): ReactElement {
+  // An expanded warm-up would push the controls of the main part off the screen.
+  const startsCollapsed = renderBlockAction !== undefined;
   return (
     <>
-      <DrillSection title="Warm-up" blocks={workout.warmUpBlocks} />
+      <DrillSection
+        title="Warm-up"
+        blocks={workout.warmUpBlocks}
+        startsCollapsed={startsCollapsed}
+      />
       <Section title={FORMAT_LABELS[workout.format]}>
         <Card>
           <Column gap="tiny">
@@ -53,11 +75,19 @@ export function WorkoutSections({
             <AppText variant="secondary">{FORMAT_HINTS[workout.format]}</AppText>
           </Column>
           {workout.blocks.map((block, blockIndex) => (
-            <BlockRow key={blockIndex} block={block} trailing={renderBlockAction?.(blockIndex)} />
+            <BlockRow
+              key={blockIndex}
+              block={block}
+              trailing={renderBlockAction?.(block, blockIndex)}
+            />
           ))}
         </Card>
       </Section>
-      <DrillSection title="Cool-down" blocks={workout.coolDownBlocks} />
+      <DrillSection
+        title="Cool-down"
+        blocks={workout.coolDownBlocks}
+        startsCollapsed={startsCollapsed}
+      />
     </>
   );
 }
