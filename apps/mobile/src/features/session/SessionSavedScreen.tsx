@@ -1,6 +1,5 @@
 import { formatClock } from '@coached/domain/duration';
 import { formatScore } from '@coached/domain/score';
-import { useAtomValue } from 'jotai';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useNavigation } from '../../navigation/useNavigation.ts';
@@ -12,12 +11,15 @@ import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { logsAtom } from '../logs/logsAtom.ts';
+import { ContributionCard } from '../challenges/ContributionCard.tsx';
+import { CompletedFriendChallenges } from '../friendChallenges/CompletedFriendChallenges.tsx';
+import { useLog } from '../logs/useLog.ts';
+import { NewRecordsCard } from '../records/NewRecordsCard.tsx';
 import { WeekCard } from '../streak/WeekCard.tsx';
 
 export function SessionSavedScreen({ clientId }: { clientId: string }): ReactElement {
   const { openTab } = useNavigation();
-  const log = useAtomValue(logsAtom).find((candidate) => candidate.clientId === clientId);
+  const log = useLog(clientId);
   return (
     <Screen footer={<Button variant="filled" label="Done" onPress={() => openTab('today')} />}>
       {log && (
@@ -34,7 +36,10 @@ export function SessionSavedScreen({ clientId }: { clientId: string }): ReactEle
               {formatScore(log) ?? formatClock(log.durationSec)}
             </AppText>
           </Column>
+          <NewRecordsCard log={log} />
+          <CompletedFriendChallenges log={log} />
           <WeekCard />
+          <ContributionCard log={log} />
           <OfflineBanner message="Saved on this phone. It syncs when you’re back online." />
         </ScrollContent>
       )}

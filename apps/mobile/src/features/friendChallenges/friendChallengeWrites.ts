@@ -1,0 +1,54 @@
+import {
+  acceptFriendChallengeEndpoint,
+  declineFriendChallengeEndpoint,
+  friendChallengeSchema,
+  listFriendChallengesEndpoint,
+  sendFriendChallengeEndpoint,
+  type FriendChallenge,
+} from '@coached/api/endpoints/friendChallenges';
+import { friendChallengeAnswerSchema } from '@coached/domain/friendChallenge';
+import unionBy from 'lodash/unionBy';
+import type { Account } from '../../account/account.ts';
+import { getQueryKey, invalidateEndpoints } from '../../sync/apiQueries.ts';
+import { defineWrite, type Write } from '../../sync/write.ts';
+
+function storeChallenge(account: Account, challenge: FriendChallenge): void {
+  account.queryClient.setQueryData<{ items: FriendChallenge[] }>(
+    getQueryKey(listFriendChallengesEndpoint, {}),
+    (response) => ({ items: unionBy([challenge], response?.items, 'id') }),
+  );
+  void invalidateEndpoints(account, [listFriendChallengesEndpoint]);
+}
+
+export const sendFriendChallengeWrite = defineWrite({
+  kind: 'send_friend_challenge',
+  inputSchema: friendChallengeSchema,
+  describe: ({ friend, workout }) => `Challenge ${friend.displayName} to “${workout.title}”`,
+  async send(account, { id, toId, workout }) {
+    const challenge = await account.apiClient.call(sendFriendChallengeEndpoint, {
+      params: { friendChallengeId: id },
+      body: { toId, workoutId: workout.id },
+    });
+    storeChallenge(account, challenge);
+  },
+});
+
+export const answerFriendChallengeWrite = defineWrite({
+  kind: 'answer_friend_challenge',
+  inputSchema: friendChallengeSchema
+    .pick({ id: true, friend: true })
+    .extend({ answer: friendChallengeAnswerSchema }),
+  describe: ({ friend, answer }) =>
+    `${answer === 'accepted' ? 'Accept' : 'Decline'} ${friend.displayName}’s challenge`,
+  async send(account, { id, answer }) {
+    const endpoint =
+      answer === 'accepted' ? acceptFriendChallengeEndpoint : declineFriendChallengeEndpoint;
+    const params = { friendChallengeId: id };
+    storeChallenge(account, await account.apiClient.call(endpoint, { params }));
+  },
+});
+
+export const friendChallengeWrites: Write[] = [
+  sendFriendChallengeWrite,
+  answerFriendChallengeWrite,
+];
