@@ -20,3 +20,15 @@ begin
     select blocker_id from user_blocks where blocked_id = current_user_id()
   );
 end $$;
+
+-- No request can delete from friend_challenges, which a later migration creates.
+create function delete_open_friend_challenges() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from friend_challenges
+  where (from_id, to_id) in ((new.blocker_id, new.blocked_id), (new.blocked_id, new.blocker_id))
+    and status in ('sent', 'accepted');
+  return null;
+end $$;
+create trigger delete_open_friend_challenges after insert on user_blocks
+for each row execute function delete_open_friend_challenges();

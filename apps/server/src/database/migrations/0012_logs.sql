@@ -28,6 +28,8 @@ create table workout_logs (
   time_sec int check (time_sec > 0),
   is_as_prescribed boolean not null default true,
   is_shared boolean not null default true,
+  -- True after a report has removed the post from the feed. The log still counts for its owner.
+  is_post_removed boolean not null default false,
   is_adapted boolean not null default false,
   -- True while the log has a row in personal_records, which other members cannot read.
   has_record boolean not null default false,
@@ -49,7 +51,7 @@ grant select, insert, update, delete on workout_logs to pg_database_owner;
 create policy read_own_or_shared on workout_logs for select using (
   case
     when user_id = (select current_user_id()) then true
-    when not is_shared then false
+    when is_post_removed or not is_shared then false
     when user_id = any ((select current_blocked_ids())::uuid[]) then false
     when coach_id = (select current_community_id()) then true
     else user_id = any ((select current_friend_ids())::uuid[])

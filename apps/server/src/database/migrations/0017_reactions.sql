@@ -11,8 +11,9 @@ create table reactions (
   check ((type = 'emoji') = (emoji is not null)),
   check ((type = 'comment') = (text is not null))
 );
-create index on reactions (log_id, created_at, id);
-create index on reactions (user_id);
+create index on reactions (log_id);
+create index on reactions (user_id, log_id);
+create index on reactions (log_id, created_at, id) where type = 'comment';
 create unique index reactions_once_per_member on reactions (log_id, user_id, emoji)
   nulls not distinct where type <> 'comment';
 
