@@ -1,0 +1,89 @@
+import type { Author } from '@coached/domain/feed/post';
+import type { ReportTarget } from '@coached/domain/feed/report';
+import { useSetAtom } from 'jotai';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactElement } from 'react';
+import { useAccount } from '../../account/account.ts';
+import { noticeAtom } from '../../navigation/noticeAtom.ts';
+import { enqueueWrite } from '../../sync/writeQueue.ts';
+import { AppText } from '../../ui/AppText.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { blockMemberWrite, reportContentWrite } from './moderationWrites.ts';
+import { ReportForm } from './ReportForm.tsx';
+
+type Step = 'options' | 'report' | 'block';
+
+type ModerationMenuProps = ReportTarget & {
+  author: Author;
+  onReport?: () => void;
+  onBlock?: () => void;
+};
+
+/** Report and Block for another member's content. The steps share a sheet, as iOS shows only one. */
+export function ModerationMenu({
+  targetType,
+  targetId,
+  author,
+  onReport,
+  onBlock,
+}: ModerationMenuProps): ReactElement {
+  const account = useAccount();
+  const showNotice = useSetAtom(noticeAtom);
+  const [step, setStep] = useState<Step | null>(null);
+  const closeSheet = (): void => setStep(null);
+  const titleByStep: Record<Step, string> = {
+    options: `${author.displayName}’s ${targetType}`,
+    report: `Report this ${targetType}`,
+    block: `Block ${author.displayName}?`,
+  };
+
+  const reportContent = (reason: string): void => {
+    closeSheet();
+    enqueueWrite(account, reportContentWrite, { targetType, targetId, reason });
+    showNotice({ message: `Thanks for your report. You won’t see this ${targetType} again.` });
+    onReport?.();
+  };
+
+  const blockAuthor = (): void => {
+    closeSheet();
+    enqueueWrite(account, blockMemberWrite, author);
+    showNotice({ message: `${author.displayName} is blocked.`, route: { name: 'blockedMembers' } });
+    onBlock?.();
+  };
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        color="muted"
+        label={`Options for ${titleByStep.options}`}
+        onPress={() => setStep('options')}
+      />
+      {step && (
+        <Sheet title={titleByStep[step]} onClose={closeSheet}>
+          {step === 'options' && (
+            <>
+              <Button icon={Flag} label="Report" onPress={() => setStep('report')} />
+              <Button variant="danger" icon={Ban} label="Block" onPress={() => setStep('block')} />
+            </>
+          )}
+          {step === 'report' && <ReportForm onSubmit={reportContent} />}
+          {step === 'block' && (
+            <>
+              <AppText color="muted">
+                You won’t see each other’s posts or comments. If you’re friends, that ends, along
+                with your open challenges. You can unblock them in Settings.
+              </AppText>
+              <Button variant="danger" label="Block member" onPress={blockAuthor} />
+            </>
+          )}
+          <Button variant="text" label="Cancel" onPress={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}

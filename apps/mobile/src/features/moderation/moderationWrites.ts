@@ -1,0 +1,57 @@
+import {
+  blockMemberEndpoint,
+  listBlockedMembersEndpoint,
+  reportContentEndpoint,
+  unblockMemberEndpoint,
+} from '@coached/api/endpoints/moderation';
+import { authorSchema, type Author } from '@coached/domain/feed/post';
+import { reportInputSchema } from '@coached/domain/feed/report';
+import { getQueryKey } from '../../sync/apiQueries.ts';
+import { defineWrite, type Write } from '../../sync/write.ts';
+import { defineFeedWrite, ignoreMissingTarget } from '../feed/defineFeedWrite.ts';
+import { invalidateFeed } from '../feed/feedCache.ts';
+import { updateCachedPages } from '../feed/updateCachedData.ts';
+
+export const reportContentWrite = defineFeedWrite({
+  kind: 'report_content',
+  inputSchema: reportInputSchema,
+  describe: ({ targetType }) => `Report a ${targetType}`,
+  getChange: ({ targetType, targetId }) =>
+    targetType === 'post'
+      ? { type: 'remove_post', logId: targetId }
+      : { type: 'remove_comment', commentId: targetId },
+  async send(account, body) {
+    await ignoreMissingTarget(account, account.apiClient.call(reportContentEndpoint, { body }));
+    // The comment count of a post excludes reported comments.
+    invalidateFeed(account);
+  },
+});
+
+// A block also affects friends, friend challenges and the leaderboard, so everything refetches.
+
+export const blockMemberWrite = defineFeedWrite({
+  kind: 'block_member',
+  inputSchema: authorSchema,
+  describe: ({ displayName }) => `Block ${displayName}`,
+  getChange: ({ userId }) => ({ type: 'remove_author', userId }),
+  async send(account, { userId }) {
+    const request = account.apiClient.call(blockMemberEndpoint, { params: { userId } });
+    await ignoreMissingTarget(account, request);
+    void account.queryClient.invalidateQueries();
+  },
+});
+
+export const unblockMemberWrite = defineWrite({
+  kind: 'unblock_member',
+  inputSchema: authorSchema,
+  describe: ({ displayName }) => `Unblock ${displayName}`,
+  async send(account, { userId }) {
+    await account.apiClient.call(unblockMemberEndpoint, { params: { userId } });
+    await updateCachedPages<Author>(account, getQueryKey(listBlockedMembersEndpoint), (members) =>
+      members.filter((member) => member.userId !== userId),
+    );
+    void account.queryClient.invalidateQueries();
+  },
+});
+
+export const moderationWrites: Write[] = [reportContentWrite, blockMemberWrite, unblockMemberWrite];
