@@ -101,6 +101,15 @@ test('stores the record of a workoutId in upper case', async () => {
   expect(await listRecords(member)).toMatchObject([{ workoutId: amrap.id, value: 7 }]);
 });
 
+test('stores the record of a log whose local date is before its UTC date', async () => {
+  const member = await server.createMember();
+  const logStart = { startedAt: '2027-01-04T03:30:00Z', timezone: 'America/Los_Angeles' };
+
+  await member.saveLog({ workoutId: amrap.id, rounds: 7, ...logStart });
+
+  expect(await listRecords(member)).toMatchObject([{ value: 7 }]);
+});
+
 test('flags each log that was a record when it started', async () => {
   const member = await server.createMember();
 
