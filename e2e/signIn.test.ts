@@ -1,3 +1,4 @@
+import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { connectToTestServer } from '@coached/server/test/remote/connectToTestServer';
 import { expect, test } from '@playwright/test';
 import { listAxeViolations } from './support/listAxeViolations.ts';
@@ -38,6 +39,19 @@ test('signing out returns to the sign-in form', async ({ page }) => {
   await openStudio(page, await server.createCoach());
 
   await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in to the studio' })).toBeVisible();
+});
+
+test('a session that ends while the studio is open brings back the sign-in form', async ({
+  page,
+}) => {
+  const coach = await server.createCoach();
+  await openStudio(page, coach, '/profile');
+  await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+  await coach.call(deleteAccountEndpoint, {});
+
+  await page.getByRole('link', { name: 'Picks' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sign in to the studio' })).toBeVisible();
 });

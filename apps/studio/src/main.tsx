@@ -8,9 +8,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
+import { z } from 'zod';
 import { queryClient } from './api/queryClient.ts';
 import { router } from './app/router.tsx';
 import { resolveCssVariables, theme } from './ui/theme.ts';
+
+// The content security policy forbids the `eval` with which zod compiles schemas.
+z.config({ jitless: true });
 
 const rootElement = document.getElementById('root');
 if (!rootElement) {

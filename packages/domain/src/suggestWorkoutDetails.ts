@@ -21,7 +21,7 @@ type SuggestionInput = {
 
 function suggestTitle(movements: readonly Movement[], format: WorkoutFormat | null): string {
   const names = [...new Set(movements.map(({ name }) => name))];
-  const pair = names.slice(0, 2).join(' & ');
+  const pair = names.slice(0, 2).join(' and ');
   const subject = pair.length <= MAX_PAIR_TITLE_LENGTH ? pair : names[0];
   return [subject, format ? FORMAT_LABELS[format] : 'Workout'].filter(Boolean).join(' ');
 }

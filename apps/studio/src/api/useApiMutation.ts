@@ -32,6 +32,8 @@ export function useApiMutation<T extends Endpoint>(
   }: MutationOptions<EndpointResponse<T>> = {},
 ): ApiMutation<T> {
   return useMutation({
+    // Writes to one endpoint reach the server in the order in which the coach made them.
+    scope: { id: `${endpoint.method} ${endpoint.path}` },
     mutationFn: (input: EndpointInput<T>) => apiClient.call(endpoint, input),
     async onSuccess(response) {
       await queryClient.invalidateQueries();

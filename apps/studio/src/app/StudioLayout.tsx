@@ -11,7 +11,7 @@ export function StudioLayout(): ReactElement {
   return (
     <AppShell
       header={{ height: { base: 56, sm: 0 } }}
-      navbar={{ width: { sm: 196, lg: 224 }, breakpoint: 'sm' }}
+      navbar={{ width: { sm: 212, lg: 224 }, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 'md', sm: 'lg', lg: 'xl' }}
     >
       <a href="#content" className={classes.skipLink}>

@@ -2,7 +2,7 @@ import { NativeSelect } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { listOptions } from './listOptions.ts';
 
-type OptionSelectProps<Value extends string> = {
+export type OptionSelectProps<Value extends string> = {
   label: string;
   labelByValue: Record<Value, string>;
   value: Value;

@@ -1,6 +1,6 @@
 import { indexMovements, type Movement } from '@coached/domain/movement';
 import { Badge, Group, Select, type SelectProps } from '@mantine/core';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { MovementPoster } from './MovementPoster.tsx';
 import { searchMovements } from './searchMovements.ts';
 
@@ -19,11 +19,17 @@ function toOption({ id, name }: Movement): { value: string; label: string } {
 
 export function MovementSelect({
   movements,
+  value,
   onSelect,
   ...selectProps
 }: MovementSelectProps): ReactElement {
   const [search, setSearch] = useState('');
-  const movementById = indexMovements(movements);
+  const matches = useMemo(
+    () => searchMovements(movements, search).slice(0, MAX_OPTION_COUNT),
+    [movements, search],
+  );
+  // Select processes all of its `data` on every render, so it gets only the movements that it shows.
+  const movementById = indexMovements([...matches, ...movements.filter(({ id }) => id === value)]);
 
   function handleChange(movementId: string | null): void {
     const movement = movementById.get(movementId ?? '');
@@ -38,13 +44,12 @@ export function MovementSelect({
       searchable
       selectFirstOptionOnChange
       allowDeselect={false}
-      comboboxProps={{ keepMounted: false, shadow: 'md' }}
+      comboboxProps={{ keepMounted: false, shadow: 'md', preventPositionChangeWhenVisible: false }}
+      openOnFocus={false}
       maxDropdownHeight={320}
       nothingFoundMessage="No movement matches"
-      data={movements.map(toOption)}
-      filter={(input) =>
-        searchMovements(movements, input.search).slice(0, MAX_OPTION_COUNT).map(toOption)
-      }
+      data={Array.from(movementById.values(), toOption)}
+      filter={() => matches.map(toOption)}
       renderOption={({ option }) => (
         <Group gap="sm" wrap="nowrap">
           <MovementPoster movement={movementById.get(option.value)} size={36} />
@@ -55,6 +60,7 @@ export function MovementSelect({
       searchValue={search}
       onSearchChange={setSearch}
       {...selectProps}
+      value={value}
       onChange={handleChange}
     />
   );

@@ -1,4 +1,3 @@
-import { joinDetails } from '@coached/domain/formatWorkout';
 import { Box, Button, Group, Modal, Text } from '@mantine/core';
 import { Pencil, PersonStanding, Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
@@ -37,7 +36,7 @@ export function MovementsPage(): ReactElement {
               <Box>
                 <Text fw={600}>{movement.name}</Text>
                 <Text size="sm" c="dimmed" lineClamp={2}>
-                  {joinDetails(movement.cues)}
+                  {movement.cues.join(' ')}
                 </Text>
               </Box>
             </Group>

@@ -34,7 +34,7 @@ export function PickList({ picks, onReschedule }: PickListProps): ReactElement {
       {(pick) => (
         <>
           <WorkoutLabel workout={pick.workout} isLinked />
-          <Group gap="xs" ml="auto">
+          <Group gap="xs" ml="auto" justify="flex-end" miw={{ xs: 320 }}>
             {pick.isScheduled ? (
               <Button
                 variant="light"

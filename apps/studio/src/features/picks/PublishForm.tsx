@@ -6,10 +6,9 @@ import { Users } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../../forms/useSchemaForm.ts';
+import { BROWSER_TIMEZONE } from '../../ui/browserTime.ts';
 import { DialogActions } from '../../ui/DialogActions.tsx';
 import { useCoach } from '../session/useCoach.ts';
-
-const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
 /** `dateTime` is the value of a `datetime-local` input, which `Date` reads as local time. */
 function isFutureDateTime(dateTime: string): boolean {
@@ -32,7 +31,7 @@ function toFormValues(scheduledAt: Timestamp | undefined): z.input<typeof publis
   if (scheduledAt === undefined) {
     return { timing: 'now', dateTime: '' };
   }
-  const { date, time } = getLocalDateTime(Date.parse(scheduledAt), timeZone);
+  const { date, time } = getLocalDateTime(Date.parse(scheduledAt), BROWSER_TIMEZONE);
   return { timing: 'later', dateTime: `${date}T${time}` };
 }
 
@@ -71,7 +70,7 @@ export function PublishForm({
           <TextInput
             type="datetime-local"
             label="Date and time"
-            description={`In your time zone, ${timeZone.replaceAll('_', ' ')}`}
+            description={`In your time zone, ${BROWSER_TIMEZONE.replaceAll('_', ' ')}`}
             {...form.getInputProps('dateTime')}
           />
         )}

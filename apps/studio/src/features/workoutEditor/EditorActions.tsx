@@ -66,7 +66,7 @@ export function EditorActions({ state, onInvalid }: EditorActionsProps): ReactEl
       >
         Save
       </Button>
-      <Text size="sm" c="dimmed" ml="auto" truncate>
+      <Text size="sm" c="dimmed" ml="auto" visibleFrom="xs">
         {joinDetails([
           state.workout && `${state.workout.estMinutes} min`,
           state.hasChanges ? 'Unsaved' : null,

@@ -23,12 +23,19 @@ function LoadedEditor({
   catalog,
 }: WorkoutEditorProps & { catalog: MovementCatalog }): ReactElement {
   const state = useWorkoutDraft(source, catalog);
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const errors = areErrorsShown ? state.fieldErrors : {};
+  const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  // A missing format or movement is no error until the coach tries to save.
+  const errors = hasTriedSaving
+    ? state.fieldErrors
+    : { ...state.fieldErrors, format: undefined, blocks: undefined };
 
   function showErrors(): void {
-    flushSync(() => setAreErrorsShown(true));
-    document.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+    flushSync(() => setHasTriedSaving(true));
+    const invalidField = document.querySelector<HTMLElement>(
+      ':is(input, textarea)[aria-invalid="true"]',
+    );
+    invalidField?.scrollIntoView({ block: 'center' });
+    invalidField?.focus();
   }
 
   return (

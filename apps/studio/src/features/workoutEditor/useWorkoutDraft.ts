@@ -2,8 +2,8 @@ import { parseWorkoutText } from '@coached/domain/parseWorkoutText';
 import { getDefaultUnits, type LoadUnit } from '@coached/domain/units';
 import type { WorkoutContent } from '@coached/domain/workout';
 import type { TextError } from '@coached/domain/workoutText/textErrors';
-import { useLocalStorage } from '@mantine/hooks';
 import { useMemo } from 'react';
+import { useStoredDraft } from '../../forms/useStoredDraft.ts';
 import type { MovementCatalog } from '../movements/useMovementCatalog.ts';
 import { useCoach } from '../session/useCoach.ts';
 import { applyTextFields } from './draft/applyTextFields.ts';
@@ -36,14 +36,6 @@ export type DraftState = DraftReading & {
   discardChanges: () => void;
 };
 
-function deserializeDraft(json: string | undefined): WorkoutDraft | undefined {
-  try {
-    return workoutDraftSchema.parse(JSON.parse(json ?? ''));
-  } catch {
-    return undefined;
-  }
-}
-
 /** Holds the editor's state in local storage, so that unsaved work survives a reload. */
 export function useWorkoutDraft(
   { draftName, workoutId, initialContent }: DraftSource,
@@ -52,11 +44,10 @@ export function useWorkoutDraft(
   const coach = useCoach();
   const defaultLoadUnit = coach.defaultLoadUnit ?? undefined;
   const usualLoadUnit = defaultLoadUnit ?? getDefaultUnits(navigator.language.slice(-2)).loadUnit;
-  const [storedDraft, storeDraft, removeStoredDraft] = useLocalStorage<WorkoutDraft | undefined>({
-    key: `workoutDraft/${coach.id}/${draftName}`,
-    deserialize: deserializeDraft,
-    getInitialValueInEffect: false,
-  });
+  const [storedDraft, storeDraft, removeStoredDraft] = useStoredDraft(
+    `workoutDraft/${coach.id}/${draftName}`,
+    workoutDraftSchema,
+  );
 
   const baseDraft = storedDraft ?? createDraft(workoutId, initialContent, usualLoadUnit);
   const text = storedDraft?.text ?? '';

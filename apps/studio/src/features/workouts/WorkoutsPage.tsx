@@ -53,7 +53,7 @@ export function WorkoutsPage(): ReactElement {
       <WorkoutList key={source} source={source} search={search}>
         {(workout) => (
           <>
-            <WorkoutLabel workout={workout} isLinked />
+            <WorkoutLabel workout={workout} isLinked={source === 'active'} />
             <Group gap={4}>
               <Button
                 component={Link}

@@ -1,11 +1,11 @@
 import type { CoachWorkout } from '@coached/api/endpoints/studioWorkouts';
+import type { Workout } from '@coached/domain/workout';
 import type { Timestamp } from '@coached/domain/zonedTime';
 import { sql, type Insertable, type Updateable } from 'kysely';
-import type { Workouts } from '../../../database/tables.ts';
-import { ApiError } from '../../../http/ApiError.ts';
-import type { Workout } from '@coached/domain/workout';
 import type { Database } from '../../../database/database.ts';
 import { matchSearchText } from '../../../database/matchSearchText.ts';
+import type { Workouts } from '../../../database/tables.ts';
+import { ApiError } from '../../../http/ApiError.ts';
 import { selectPage, type CreationKey } from '../../../http/pagination.ts';
 import { WORKOUT_COLUMNS } from '../../workouts/workoutRow.ts';
 

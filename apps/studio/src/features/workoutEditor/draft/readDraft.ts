@@ -11,7 +11,7 @@ import { listSettingFields, parseSettingText, type TimingDraft } from './timingD
 import type { BlockListName, WorkoutDraft } from './workoutDraft.ts';
 
 /** Messages by the path of their field in `WorkoutContent`, such as `blocks.0.reps`. */
-export type FieldErrors = Record<string, string>;
+export type FieldErrors = Partial<Record<string, string>>;
 
 export type DraftReading = {
   /** Null unless `fieldErrors` is empty. */

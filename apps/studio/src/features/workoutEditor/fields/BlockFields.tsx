@@ -1,16 +1,16 @@
-import { loadUnitSchema } from '@coached/domain/units';
 import type { Block } from '@coached/domain/workout';
-import { Group, NativeSelect, TextInput, type TextInputProps } from '@mantine/core';
+import { Group, Text, TextInput, type TextInputProps } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { listOptions } from '../../../forms/listOptions.ts';
-import { blockDraftSchema, type BlockDraft } from '../draft/blockDraft.ts';
+import type { BlockDraft } from '../draft/blockDraft.ts';
+import { UnitSelect } from './UnitSelect.tsx';
 
-const QUANTITY_UNIT_OPTIONS = listOptions<BlockDraft['quantityUnit']>({
+const QUANTITY_UNIT_LABELS = {
   reps: 'reps',
   seconds: 'seconds',
   distanceMeters: 'meters',
   calorieCount: 'calories',
-});
+};
+const LOAD_UNIT_LABELS = { kg: 'kg', lb: 'lb' };
 
 type BlockFieldsProps = {
   block: BlockDraft;
@@ -31,9 +31,9 @@ export function BlockFields({
     errorName: keyof Block,
   ): TextInputProps {
     return {
-      size: 'xs',
       value: block[field],
       error: findError(errorName),
+      labelProps: { fz: 'xs', c: 'dimmed' },
       onChange: (event) => onChange({ [field]: event.currentTarget.value }),
     };
   }
@@ -43,39 +43,33 @@ export function BlockFields({
       <TextInput
         label="Amount"
         inputMode="numeric"
-        w={140}
-        rightSectionWidth={84}
+        w={148}
+        rightSectionWidth={88}
         rightSection={
-          <NativeSelect
-            aria-label="Measure"
-            variant="unstyled"
-            size="xs"
-            data={isTimed ? ['seconds'] : QUANTITY_UNIT_OPTIONS}
-            value={block.quantityUnit}
-            onChange={(event) =>
-              onChange({
-                quantityUnit: blockDraftSchema.shape.quantityUnit.parse(event.currentTarget.value),
-              })
-            }
-          />
+          isTimed ? (
+            <Text size="sm">seconds</Text>
+          ) : (
+            <UnitSelect
+              label="Measure"
+              labelByValue={QUANTITY_UNIT_LABELS}
+              value={block.quantityUnit}
+              onChange={(quantityUnit) => onChange({ quantityUnit })}
+            />
+          )
         }
         {...getInputProps('quantity', block.quantityUnit)}
       />
       <TextInput
         label="Load"
         inputMode="decimal"
-        w={104}
-        rightSectionWidth={48}
+        w={108}
+        rightSectionWidth={52}
         rightSection={
-          <NativeSelect
-            aria-label="Load unit"
-            variant="unstyled"
-            size="xs"
-            data={loadUnitSchema.options}
+          <UnitSelect
+            label="Load unit"
+            labelByValue={LOAD_UNIT_LABELS}
             value={block.loadUnit}
-            onChange={(event) =>
-              onChange({ loadUnit: loadUnitSchema.parse(event.currentTarget.value) })
-            }
+            onChange={(loadUnit) => onChange({ loadUnit })}
           />
         }
         {...getInputProps('load', 'loadKg')}

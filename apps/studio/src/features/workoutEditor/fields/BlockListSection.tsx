@@ -1,5 +1,5 @@
 import type { Movement } from '@coached/domain/movement';
-import type { Block } from '@coached/domain/workout';
+import { MAX_BLOCK_COUNT, type Block } from '@coached/domain/workout';
 import { Checkbox, Divider, Group, Stack } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -40,11 +40,12 @@ export function BlockListSection({
   const { format } = state.draft.timing;
   const blocks = state.draft[listName];
   const isTimed = listName !== 'blocks';
+  const isFull = blocks.length >= MAX_BLOCK_COUNT;
   const setBlocks = (newBlocks: BlockDraft[]): void =>
     state.updateFields({ [listName]: newBlocks });
 
   function getDefaultQuantity(movement: Movement): Partial<Block> {
-    if (isTimed || (movement.isTimed && format !== 'circuit')) {
+    if (isTimed || (movement.secondsPerRep === null && format !== 'circuit')) {
       return { seconds: DEFAULT_SECONDS };
     }
     // The work time of a circuit and the rungs of a ladder already give the quantity.
@@ -104,10 +105,12 @@ export function BlockListSection({
 
   return (
     <Section title={title}>
-      {blocks.map(renderBlock)}
+      {/* Pasted text can yield hundreds of blocks, whose fields would freeze the page. */}
+      {blocks.slice(0, MAX_BLOCK_COUNT).map(renderBlock)}
       <MovementSelect
         aria-label={addLabel}
-        placeholder={addLabel}
+        placeholder={isFull ? `The limit is ${MAX_BLOCK_COUNT} movements` : addLabel}
+        readOnly={isFull}
         leftSection={<Plus size={16} />}
         error={errors[listName]}
         movements={catalog.movements}

@@ -52,7 +52,7 @@ export function FormatSection({ timing, errors, onChange }: FormatSectionProps):
       title="Format"
       description={format ? EXPLANATION_BY_FORMAT[format] : 'Sets the timer that members get.'}
     >
-      <Radio.Group aria-label="Format" error={errors.format}>
+      <Radio.Group aria-label="Format" error={errors.format} errorProps={{ mt: 6 }}>
         <Group gap={6}>
           {workoutFormatSchema.options.map((option) => (
             <Chip
@@ -60,7 +60,7 @@ export function FormatSection({ timing, errors, onChange }: FormatSectionProps):
               type="radio"
               name="format"
               variant="light"
-              aria-invalid={'format' in errors}
+              aria-invalid={errors.format !== undefined}
               checked={option === format}
               onChange={() => onChange(changeFormat(timing, option))}
             >

@@ -25,7 +25,7 @@ export function TextSection({ state }: { state: DraftState }): ReactElement {
   return (
     <Section
       title="Workout from text"
-      description="Type or paste it as you would on the whiteboard. The fields below follow."
+      description="Type or paste it as on the whiteboard. Each change refills the matching fields below."
     >
       <div>
         <MarkedTextarea
