@@ -4,6 +4,8 @@ import type { SignalTone } from '@coached/domain/timer/listUpcomingSignals';
 import { act, render, screen } from '@testing-library/react-native';
 import memoize from 'lodash/memoize';
 import { View } from 'react-native';
+import { createFakePushChannel } from '../dev/fakes/fakePushChannel.ts';
+import { createFakeReminderScheduler } from '../dev/fakes/fakeReminderScheduler.ts';
 import { createFakeSubscriptions } from '../dev/fakes/fakeSubscriptions.ts';
 import { createMemoryStorage } from '../dev/fakes/memoryStorage.ts';
 import { createPlainSecretStorage } from '../dev/fakes/plainSecretStorage.ts';
@@ -31,6 +33,7 @@ export function createTestPhone({
     isOnline: true,
     isScreenKeptAwake: false,
     hapticCount: 0,
+    sharedFiles: [] as { fileName: string; json: string }[],
     /** Every signal that has sounded or is scheduled to. */
     signals: [] as { tone: SignalTone; atMs: number }[],
     /** Replace it to drop, delay or change requests and responses. */
@@ -99,6 +102,9 @@ export function createTestPhone({
     DemoVideo: (props) => <View testID="demo-video" {...props} />,
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     crashReporter: { setUserId() {}, recordError: console.error },
+    reminderScheduler: createFakeReminderScheduler({ getNowMs: () => state.nowMs }),
+    shareJsonFile: async (fileName, json) => void state.sharedFiles.push({ fileName, json }),
+    createPushChannel: (context) => createFakePushChannel(context, platform),
     createSubscriptions: (context) => createFakeSubscriptions(context, platform),
     ...overrides,
   };

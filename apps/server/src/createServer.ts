@@ -10,6 +10,8 @@ import {
 } from 'fastify-type-provider-zod';
 import { addRoutes } from './addRoutes.ts';
 import { serveDemos } from './features/content/serveDemos.ts';
+import { serveLiveUpdates } from './features/live/serveLiveUpdates.ts';
+import { serveStudio } from './features/studio/serveStudio.ts';
 import { ApiError } from './http/ApiError.ts';
 import { handleError } from './http/handleError.ts';
 import { createRouter } from './http/router.ts';
@@ -48,6 +50,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   });
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
   await http.register(serveDemos);
+  await serveLiveUpdates(http, services);
+  await serveStudio(http, services);
 
   const router = createRouter(http, services);
   addRoutes(router, services);

@@ -1,8 +1,9 @@
-import type { Store } from '@coached/domain/entitlement';
 import type pg from 'pg';
 import { createDatabase, type Database } from './database/database.ts';
 import { createAccessTokens, type AccessTokens } from './features/auth/accessTokens.ts';
-import type { StoreVerifier } from './features/subscriptions/storeVerifier.ts';
+import { createLiveEvents, type LiveEvents } from './features/live/liveEvents.ts';
+import type { PushSenders } from './features/push/pushSender.ts';
+import type { StoreVerifiers } from './features/subscriptions/storeVerifier.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mail/mailer.ts';
 
@@ -16,8 +17,12 @@ export type ServerDependencies = {
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
   mailer: Mailer;
-  /** A store without a verifier refuses purchases. */
-  storeVerifiers: Partial<Record<Store, StoreVerifier>>;
+  /** Receives members' reports. Without it they are only stored. */
+  operatorEmail: string | null;
+  storeVerifiers: StoreVerifiers;
+  pushSenders: PushSenders;
+  /** The studio's build output. Null when Vite serves the studio. */
+  studioDirectory: string | null;
 };
 
 /** The dependencies and the objects that routes and jobs share. */
@@ -25,6 +30,7 @@ export type Services = ServerDependencies & {
   /** Bypasses row-level security. */
   database: Database;
   accessTokens: AccessTokens;
+  liveEvents: LiveEvents;
 };
 
 export async function createServices(dependencies: ServerDependencies): Promise<Services> {
@@ -32,5 +38,6 @@ export async function createServices(dependencies: ServerDependencies): Promise<
     ...dependencies,
     database: createDatabase(dependencies.pool),
     accessTokens: await createAccessTokens(dependencies.tokenSecret),
+    liveEvents: createLiveEvents(dependencies.pool, dependencies.logger),
   };
 }

@@ -2,6 +2,8 @@ import noop from 'lodash/noop';
 import { systemClock } from '../../src/platform/clock.ts';
 import type { Platform } from '../../src/platform/platform.ts';
 import { productionConfig } from '../../src/productionConfig.ts';
+import { createFakePushChannel } from '../fakes/fakePushChannel.ts';
+import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler.ts';
 import { createFakeSubscriptions } from '../fakes/fakeSubscriptions.ts';
 import { createPlainSecretStorage } from '../fakes/plainSecretStorage.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
@@ -9,6 +11,7 @@ import { BrowserDemoVideo } from './BrowserDemoVideo.tsx';
 import { createBrowserDevice } from './browserDevice.ts';
 import { openBrowserStorage } from './browserStorage.ts';
 import { browserTimerAudio } from './browserTimerAudio.ts';
+import { downloadJsonFile } from './downloadJsonFile.ts';
 
 export function createBrowserPlatform(): Platform {
   // Vite proxies the API.
@@ -27,6 +30,9 @@ export function createBrowserPlatform(): Platform {
     DemoVideo: BrowserDemoVideo,
     DateTimePicker: BrowserDateTimePicker,
     crashReporter: { setUserId: noop, recordError: console.error },
+    reminderScheduler: createFakeReminderScheduler(systemClock),
+    shareJsonFile: downloadJsonFile,
+    createPushChannel: (context) => createFakePushChannel(context, platform),
     createSubscriptions: (context) => createFakeSubscriptions(context, platform),
   };
   return platform;

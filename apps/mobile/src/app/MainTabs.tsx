@@ -7,7 +7,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SceneMap, TabBar, TabView, type TabDescriptor } from 'react-native-tab-view';
+import { CommunityScreen } from '../features/community/CommunityScreen.tsx';
 import { LibraryScreen } from '../features/library/LibraryScreen.tsx';
+import { ProgressScreen } from '../features/progress/ProgressScreen.tsx';
 import { TodayScreen } from '../features/today/TodayScreen.tsx';
 import { isTabSwipeLockedAtom, navigationAtom } from '../navigation/navigationAtoms.ts';
 import type { TabName } from '../navigation/route.ts';
@@ -28,8 +30,8 @@ const TABS: Tab[] = [
 const renderScene = SceneMap({
   today: TodayScreen,
   library: LibraryScreen,
-  progress: LibraryScreen,
-  community: LibraryScreen,
+  progress: ProgressScreen,
+  community: CommunityScreen,
 });
 
 const TAB_OPTIONS: TabDescriptor<Tab> = {

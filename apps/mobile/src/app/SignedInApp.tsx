@@ -2,7 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
 import { useAccount } from '../account/account.ts';
-import { syncLogs } from '../features/logs/syncedLogs.ts';
+import { useLogSync } from '../features/logs/useLogSync.ts';
 import { useMovementsQuery } from '../features/movements/useMovements.ts';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen.tsx';
 import { profileAtom, syncProfile } from '../features/profile/profileState.ts';
@@ -24,7 +24,7 @@ export function SignedInApp(): ReactElement {
 
   useEffect(() => startAccountServices(account), [account]);
   const profileSync = useSyncQuery('profile', syncProfile);
-  useSyncQuery('logs', syncLogs);
+  useLogSync();
   useEntitlementSync();
   useMovementsQuery();
 

@@ -1,5 +1,12 @@
+import { scheduleWrites } from '../features/calendar/scheduleWrites.ts';
+import { challengeWrites } from '../features/challenges/challengeWrites.ts';
 import { leaveCoachWrite } from '../features/coaches/communityState.ts';
+import { reactionWrites } from '../features/feed/reactionWrites.ts';
+import { friendChallengeWrites } from '../features/friendChallenges/friendChallengeWrites.ts';
+import { friendWrites } from '../features/friends/friendWrites.ts';
+import { generatedWorkoutWrites } from '../features/generate/generatedWorkoutWrites.ts';
 import { deleteLogWrite, editLogWrite, saveLogWrite } from '../features/logs/logWrites.ts';
+import { moderationWrites } from '../features/moderation/moderationWrites.ts';
 import { saveProfileWrite } from '../features/profile/profileState.ts';
 import type { Write } from '../sync/write.ts';
 
@@ -10,4 +17,11 @@ export const WRITES: Write[] = [
   leaveCoachWrite,
   saveLogWrite,
   saveProfileWrite,
+  ...scheduleWrites,
+  ...challengeWrites,
+  ...reactionWrites,
+  ...friendChallengeWrites,
+  ...friendWrites,
+  ...generatedWorkoutWrites,
+  ...moderationWrites,
 ];

@@ -7,6 +7,8 @@ import type { DateTimePickerProps } from './dateTimePicker.ts';
 import type { DemoAssets, DemoVideoProps } from './demoAssets.ts';
 import type { Device } from './device.ts';
 import type { KeyValueStorage } from './keyValueStorage.ts';
+import type { PushChannel, PushContext } from './pushChannel.ts';
+import type { ReminderScheduler } from './reminderScheduler.ts';
 import type { SecretStorage } from './secretStorage.ts';
 import type { Subscriptions, SubscriptionsContext } from './subscriptions.ts';
 import type { TimerAudio } from './timerAudio.ts';
@@ -33,6 +35,10 @@ export type Platform = {
   DemoVideo: ComponentType<DemoVideoProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   crashReporter: CrashReporter;
+  reminderScheduler: ReminderScheduler;
+  /** Opens the system's share sheet. */
+  shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  createPushChannel: (context: PushContext) => PushChannel;
   createSubscriptions: (context: SubscriptionsContext) => Subscriptions;
 };
 

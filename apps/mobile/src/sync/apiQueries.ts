@@ -45,21 +45,24 @@ function listPageItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
-/** Queries a cursor-paged endpoint. The data is the items of all loaded pages. */
+/** The data is the items of all loaded pages. A null `input` disables the query. */
 export function usePagedApiQuery<T extends Endpoint, Item>(
   endpoint: T & { response: z.ZodType<Page<Item>> },
-  input: EndpointInput<T> & { query: object },
+  input: (EndpointInput<T> & { query: object }) | null,
   { isTransient, ...options }: QueryOptions = {},
 ): UseInfiniteQueryResult<Item[]> {
   const { apiClient } = useAccount();
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
     ...options,
     queryKey: getQueryKey<T>(endpoint, input),
-    queryFn: async ({ pageParam }) => {
-      const query = { ...input.query, cursor: pageParam ?? undefined };
-      // The type of `endpoint.response` guarantees a page.
-      return (await apiClient.call<T>(endpoint, { ...input, query })) as Page<Item>;
-    },
+    queryFn:
+      input === null
+        ? skipToken
+        : async ({ pageParam }) => {
+            const query = { ...input.query, cursor: pageParam ?? undefined };
+            // The type of `endpoint.response` guarantees a page.
+            return (await apiClient.call<T>(endpoint, { ...input, query })) as Page<Item>;
+          },
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: listPageItems,
@@ -76,7 +79,7 @@ export function setCachedResponse<T extends Endpoint>(
   const queryKey = getQueryKey(endpoint, input);
   // A request in flight was sent before `response` and would overwrite it.
   void queryClient.cancelQueries({ queryKey, exact: true });
-  queryClient.setQueryData(queryKey, () => response);
+  queryClient.setQueryData<EndpointResponse<T>>(queryKey, response);
 }
 
 /** Marks every response of `endpoints` as stale, and waits for the visible ones to be refetched. */

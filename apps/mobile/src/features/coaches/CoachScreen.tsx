@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../sync/usePullToRefresh.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { CoachChallenges } from '../challenges/CoachChallenges.tsx';
 import { CoachSummary } from './CoachSummary.tsx';
 import { JoinButton } from './JoinButton.tsx';
 import { PickCarousel } from './PickCarousel.tsx';
@@ -25,6 +26,7 @@ export function CoachScreen({ coachId }: { coachId: string }): ReactElement {
           <Section title="Picks">
             <PickCarousel coachId={coachId} />
           </Section>
+          <CoachChallenges coachId={coachId} />
         </ScrollContent>
       ) : (
         <QueryPlaceholder query={query} />

@@ -1,12 +1,12 @@
 import { isPickCompleted } from '@coached/domain/isPickCompleted';
-import type { Workout } from '@coached/domain/workout';
 import { useAtomValue } from 'jotai';
+import { useScheduledStep } from '../calendar/useScheduledStep.ts';
+import { useChallengeStep } from '../challenges/useChallengeStep.ts';
 import { useCommunity, usePicks } from '../coaches/communityState.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
+import type { NextStep } from './nextStep.ts';
 
-type NextStep = { reason: string; workout: Workout };
-
-function useNextPick(): NextStep | null {
+function usePickStep(): NextStep | null {
   const logs = useAtomValue(logsAtom);
   const { data } = usePicks(useCommunity().community?.coach?.id);
   const pick = data?.items.find((candidate) => !isPickCompleted(candidate, logs));
@@ -15,5 +15,8 @@ function useNextPick(): NextStep | null {
 
 /** Returns null when nothing is left to do, which prompts the member to generate a session. */
 export function useNextStep(): NextStep | null {
-  return useNextPick();
+  const scheduledStep = useScheduledStep();
+  const challengeStep = useChallengeStep();
+  const pickStep = usePickStep();
+  return scheduledStep ?? challengeStep ?? pickStep;
 }

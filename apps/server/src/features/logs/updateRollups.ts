@@ -1,3 +1,7 @@
+import { updateChallengeContributions } from '../challenges/updateChallengeContributions.ts';
+import { updateFriendChallenges } from '../friendChallenges/updateFriendChallenges.ts';
+import { publishPostEvent } from '../live/publishPostEvent.ts';
+import { updateRecords } from '../records/updateRecords.ts';
 import { updateStreak } from '../streaks/updateStreak.ts';
 import type { LogChange, LogContext } from './logChange.ts';
 
@@ -8,4 +12,8 @@ export async function updateRollups(context: LogContext, change: LogChange): Pro
   if (previousLog?.startedAt !== log?.startedAt || previousLog?.localDate !== log?.localDate) {
     await updateStreak(transaction, userId, nowMs);
   }
+  await updateRecords(context, change);
+  await updateChallengeContributions(context, change);
+  await updateFriendChallenges(context, change);
+  publishPostEvent(context, change);
 }

@@ -1,4 +1,4 @@
 <resources>
-    <color name="accent">#FF7A3D</color>
+    <color name="colorAccent">#FF7A3D</color>
     <color name="window_background">#101214</color>
 </resources>
