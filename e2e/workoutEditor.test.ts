@@ -134,3 +134,13 @@ test('the preview shows the substitutions for another setup', async ({ page }) =
   );
   expect(await listAxeViolations(page)).toEqual([]);
 });
+
+test('a movement search at the end of the page stays in view while typing', async ({ page }) => {
+  await openSavedWorkout(page);
+  const searchField = page.getByRole('combobox', { name: 'Add a cool-down stretch' });
+
+  await searchField.fill('sphinx');
+
+  await expect(page.getByRole('option', { name: 'Sphinx Stretch' })).toBeInViewport();
+  await expect(searchField).toBeInViewport();
+});

@@ -44,7 +44,13 @@ export function MovementSelect({
       searchable
       selectFirstOptionOnChange
       allowDeselect={false}
-      comboboxProps={{ keepMounted: false, shadow: 'md', preventPositionChangeWhenVisible: false }}
+      comboboxProps={{
+        // With absolute positioning, highlighting the first option scrolls the page to its top.
+        floatingStrategy: 'fixed',
+        keepMounted: false,
+        shadow: 'md',
+        preventPositionChangeWhenVisible: false,
+      }}
       openOnFocus={false}
       maxDropdownHeight={320}
       nothingFoundMessage="No movement matches"
