@@ -64,6 +64,7 @@ describe('purchases', () => {
 
   test.each([
     ['an unknown token', 'forged'],
+    ['a dot segment', '..'],
     ['an overlong token', 'x'.repeat(20_000)],
   ])('rejects %s', async (_description, purchaseToken) => {
     const user = await server.createUser();
@@ -122,6 +123,20 @@ describe('purchases', () => {
 });
 
 describe('acknowledgement', () => {
+  async function retryFailedJobs() {
+    // The runner can return before it has unlocked a failed job.
+    await expect
+      .poll(
+        () => server.runSql('select id from graphile_worker.jobs where locked_at is not null'),
+        { timeout: 10_000 },
+      )
+      .toEqual([]);
+    await server.runSql(
+      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
+    );
+    await server.runQueuedJobs();
+  }
+
   test('acknowledges a saved purchase', async () => {
     const { subscription } = await createSubscriber();
 
@@ -136,10 +151,7 @@ describe('acknowledgement', () => {
     await server.runQueuedJobs();
     googlePlay.state.isAvailable = true;
 
-    await server.runSql(
-      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
-    );
-    await server.runQueuedJobs();
+    await retryFailedJobs();
 
     expect(subscription.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
   });

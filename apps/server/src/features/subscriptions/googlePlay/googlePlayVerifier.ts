@@ -21,8 +21,8 @@ type GooglePlaySettings = {
   baseUrl: string;
 };
 
-/** Printable ASCII that fits in a URL and in an index entry. */
-const PURCHASE_TOKEN_PATTERN = /^[!-~]{1,2000}$/;
+/** Printable ASCII that fits in a URL and in an index entry, and is not a dot segment. */
+const PURCHASE_TOKEN_PATTERN = /^(?!\.+$)[!-~]{1,2000}$/;
 
 const purchaseEventSchema = z.object({ purchaseToken: z.string() }).optional();
 const notificationSchema = z.object({
