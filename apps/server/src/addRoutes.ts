@@ -1,7 +1,9 @@
 import { addAccountRoutes } from './features/account/routes.ts';
+import { addAnnouncementRoutes } from './features/announcement/routes.ts';
 import { addAuthRoutes } from './features/auth/routes.ts';
 import { addChallengeRoutes } from './features/challenges/routes.ts';
 import { addCoachRoutes } from './features/coaches/routes.ts';
+import { addCoachMessageRoutes } from './features/coachMessages/routes.ts';
 import { addFeedRoutes } from './features/feed/routes.ts';
 import { addFriendChallengeRoutes } from './features/friendChallenges/routes.ts';
 import { addFriendRoutes } from './features/friends/routes.ts';
@@ -25,8 +27,10 @@ import type { Services } from './services.ts';
 
 const FEATURE_REGISTRATIONS: ((router: Router, services: Services) => void)[] = [
   addAccountRoutes,
+  addAnnouncementRoutes,
   addAuthRoutes,
   addChallengeRoutes,
+  addCoachMessageRoutes,
   addCoachRoutes,
   addFeedRoutes,
   addFriendChallengeRoutes,

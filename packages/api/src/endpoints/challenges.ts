@@ -16,7 +16,7 @@ export const challengeProgressSchema = z.object({
 });
 export type ChallengeProgress = z.infer<typeof challengeProgressSchema>;
 
-const challengeSchema = z.object({
+export const challengeSchema = z.object({
   id: z.uuid(),
   coachId: z.uuid(),
   title: z.string(),
@@ -40,7 +40,7 @@ const challengeWeekSchema = z.object({
 });
 export type ChallengeWeek = z.infer<typeof challengeWeekSchema>;
 
-const challengeParamsSchema = z.object({ challengeId: z.uuid() });
+export const challengeParamsSchema = z.object({ challengeId: z.uuid() });
 
 export const listChallengesEndpoint = defineEndpoint({
   method: 'GET',

@@ -1,12 +1,15 @@
 -- A summary of each member's logs, unshared ones included, that others can read.
 create table member_streaks (
   user_id uuid primary key references users on delete cascade,
-  -- The coach of the active membership. Maintained by the update_streak_coach trigger.
+  -- The update_streak_coach trigger copies these two columns from the active membership.
   coach_id uuid references coaches on delete set null,
+  joined_at timestamptz(3),
   -- Reads as 0 from `expires_at` on, so a lapse needs no write.
   streak_week_count int not null default 0 check (streak_week_count >= 0),
   expires_at timestamptz(3),
-  last_trained_at timestamptz(3)
+  last_trained_at timestamptz(3),
+  has_trained_since_joining boolean not null
+    generated always as (coalesce(last_trained_at >= joined_at, false)) stored
 );
 create index on member_streaks (coach_id, streak_week_count, expires_at, user_id);
 
@@ -17,15 +20,14 @@ return case when expires_at > current_request_time() then streak_week_count else
 create function update_streak_coach() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  insert into member_streaks (user_id, coach_id)
-  values (
-    new.user_id,
-    (select coach_id from memberships where user_id = new.user_id and status = 'active')
+  insert into member_streaks (user_id) values (new.user_id) on conflict do nothing;
+  update member_streaks set (coach_id, joined_at) = (
+    select coach_id, joined_at from memberships where user_id = new.user_id and status = 'active'
   )
-  on conflict (user_id) do update set coach_id = excluded.coach_id;
+  where user_id = new.user_id;
   return null;
 end $$;
-create trigger update_streak_coach after insert or update of status on memberships
+create trigger update_streak_coach after insert or update of status, joined_at on memberships
 for each row execute function update_streak_coach();
 
 alter table member_streaks enable row level security;

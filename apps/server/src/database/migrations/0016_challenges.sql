@@ -140,6 +140,8 @@ for each row execute function update_challenge_counter();
 create function lock_challenge_counters() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
+  -- A save locks the counts that follow member_streaks before it locks these counters.
+  delete from member_streaks where user_id = old.id;
   perform from challenge_counters
   where challenge_id in (select challenge_id from challenge_entries where user_id = old.id)
     and shard_index = get_shard_index(old.id)

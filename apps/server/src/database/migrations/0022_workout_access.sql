@@ -16,6 +16,8 @@ begin
   ) or exists (
     select from friend_challenges
     where workout_id = checked_workout_id and current_user_id() in (from_id, to_id)
+  ) or exists (
+    select from coach_messages where workout_id = checked_workout_id and user_id = current_user_id()
   );
 end $$;
 

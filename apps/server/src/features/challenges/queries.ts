@@ -1,7 +1,9 @@
 import type { Challenge } from '@coached/api/endpoints/challenges';
 import { convertToGoalUnit, type Contribution } from '@coached/domain/challenge';
+import { localDateSchema } from '@coached/domain/localDate';
 import type { Workout } from '@coached/domain/workout';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { PAGE_ROW_LIMIT } from '../../http/pagination.ts';
@@ -48,9 +50,11 @@ async function listChallenges(
   }));
 }
 
-export function listPublishedChallenges(
+export const challengeKeySchema = z.object({ startDate: localDateSchema, id: z.uuid() });
+
+export function listCoachChallenges(
   database: Database,
-  coachId: string,
+  { coachId, includesDrafts }: { coachId: string; includesDrafts: boolean },
   after: Pick<Challenge, 'startDate' | 'id'> | null,
 ): Promise<Challenge[]> {
   const isAfterCursor = after
@@ -58,7 +62,7 @@ export function listPublishedChallenges(
     : sql`true`;
   return listChallenges(
     database,
-    sql<SqlBool>`coach_id = ${coachId} and status <> 'draft' and ${isAfterCursor}`,
+    sql<SqlBool>`coach_id = ${coachId} and (${includesDrafts} or status <> 'draft') and ${isAfterCursor}`,
     PAGE_ROW_LIMIT,
   );
 }

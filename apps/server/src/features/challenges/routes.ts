@@ -4,20 +4,26 @@ import {
   joinChallengeEndpoint,
   listChallengesEndpoint,
 } from '@coached/api/endpoints/challenges';
-import { addWeeks, localDateSchema } from '@coached/domain/localDate';
+import { addWeeks } from '@coached/domain/localDate';
 import { getLocalDate } from '@coached/domain/zonedTime';
-import { z } from 'zod';
 import { buildPage, decodeCursor } from '../../http/pagination.ts';
 import type { Router } from '../../http/router.ts';
 import { joinChallenge } from './joinChallenge.ts';
-import { getChallenge, listPublishedChallenges, listWeekWorkouts } from './queries.ts';
-
-const challengeKeySchema = z.object({ startDate: localDateSchema, id: z.uuid() });
+import {
+  challengeKeySchema,
+  getChallenge,
+  listCoachChallenges,
+  listWeekWorkouts,
+} from './queries.ts';
 
 export function addChallengeRoutes(router: Router): void {
   router.addRoute(listChallengesEndpoint, async ({ transaction, params, query }) => {
     const after = decodeCursor(query.cursor, challengeKeySchema);
-    const challenges = await listPublishedChallenges(transaction, params.coachId, after);
+    const challenges = await listCoachChallenges(
+      transaction,
+      { ...params, includesDrafts: false },
+      after,
+    );
     return buildPage(challenges, challengeKeySchema);
   });
 

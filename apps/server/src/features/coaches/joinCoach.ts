@@ -1,6 +1,12 @@
 import type { Database } from '../../database/database.ts';
 import { lockKey, lockMember } from '../../database/locks.ts';
-import { activateMembership, deactivateMembership, findActiveCoachId } from './queries.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import {
+  activateMembership,
+  deactivateMembership,
+  findActiveCoachId,
+  isMemberRemoved,
+} from './queries.ts';
 
 /** Makes `coachId` the only active membership of `userId`. Changes nothing when it already is. */
 export async function joinCoach(
@@ -12,6 +18,9 @@ export async function joinCoach(
   const activeCoachId = await findActiveCoachId(transaction, userId);
   if (activeCoachId === coachId) {
     return;
+  }
+  if (await isMemberRemoved(transaction, { userId, coachId })) {
+    throw new ApiError('member_removed', `coach ${coachId} has removed user ${userId}`);
   }
   if (activeCoachId !== null) {
     // A switch updates two member counts, so two switches in opposite directions could deadlock.

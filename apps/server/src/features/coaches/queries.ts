@@ -59,6 +59,18 @@ export async function findActiveCoachId(
   return membership?.coachId ?? null;
 }
 
+export async function isMemberRemoved(
+  database: Database,
+  membership: Membership,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('memberships')
+    .select('isRemoved')
+    .where((builder) => builder.and(membership))
+    .executeTakeFirst();
+  return row?.isRemoved ?? false;
+}
+
 /** Row-level security rejects this for a member whom the coach removed. */
 export async function activateMembership(
   database: Database,
