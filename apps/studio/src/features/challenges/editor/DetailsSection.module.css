@@ -1,0 +1,3 @@
+.fields > * {
+  flex: 1 1 10rem;
+}
