@@ -1,16 +1,10 @@
 import type { Challenge, ChallengeProgress } from '@coached/api/endpoints/challenges';
+import { selectNewerProgress } from '@coached/api/live/selectNewerProgress';
 import { atom, useAtomValue } from 'jotai';
 import type { Account } from '../../account/account.ts';
 
 /** Kept apart from the query cache, which every live message would otherwise write to storage. */
 const progressByChallengeIdAtom = atom<Record<string, ChallengeProgress>>({});
-
-function selectNewerProgress(
-  progress: ChallengeProgress,
-  other: ChallengeProgress | undefined,
-): ChallengeProgress {
-  return other && other.progressRevision > progress.progressRevision ? other : progress;
-}
 
 export function storeProgress(
   { store }: Account,

@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens.ts';
 import { useCommunity } from '../coaches/communityState.ts';
+import { AnnouncementCard } from '../coachMessages/AnnouncementCard.tsx';
 import { usePosts } from './feedQueries.ts';
 import { PostCard } from './PostCard.tsx';
 import { useFeedUpdates } from './useFeedUpdates.ts';
@@ -52,10 +53,13 @@ export function Feed(): ReactElement {
         keyExtractor={({ logId }) => logId}
         renderItem={({ item }) => <PostCard post={item} hasCommentButton />}
         ListHeaderComponent={
-          <OfflineBanner
-            message="You’re offline. These are saved posts, and your reactions will send later."
-            error={query.error}
-          />
+          <Column>
+            <OfflineBanner
+              message="You’re offline. These are saved posts, and your reactions will send later."
+              error={query.error}
+            />
+            <AnnouncementCard />
+          </Column>
         }
         emptyState={<EmptyFeed />}
       />

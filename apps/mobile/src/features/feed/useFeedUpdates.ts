@@ -1,3 +1,4 @@
+import { getAnnouncementEndpoint } from '@coached/api/endpoints/announcement';
 import { listFeedEndpoint } from '@coached/api/endpoints/feed';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState } from 'react';
@@ -36,7 +37,7 @@ export function useFeedUpdates(firstLogId: string | undefined): {
     mutationFn: () => {
       resetNewPostCount();
       truncateCachedFeed(account);
-      return invalidateEndpoints(account, [listFeedEndpoint]);
+      return invalidateEndpoints(account, [listFeedEndpoint, getAnnouncementEndpoint]);
     },
   });
 

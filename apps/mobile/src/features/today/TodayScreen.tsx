@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
 import { CurrentChallengeCard } from '../challenges/CurrentChallengeCard.tsx';
+import { CoachMessageCard } from '../coachMessages/CoachMessageCard.tsx';
 import { useOpenLogActivity } from '../history/useOpenLogActivity.ts';
 import { WeekCard } from '../streak/WeekCard.tsx';
 import { SyncBanner } from '../unsyncedWrites/SyncBanner.tsx';
@@ -43,6 +44,7 @@ export function TodayScreen(): ReactElement {
     <Screen title={formatLocalDate(today, 'dddd')} actions={headerActions} isTab>
       <ScrollContent refresh={refresh}>
         <SyncBanner />
+        <CoachMessageCard />
         <WeekCard />
         <NextStepCard />
         <CoachSection />
