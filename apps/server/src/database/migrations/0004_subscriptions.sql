@@ -23,6 +23,8 @@ create index on subscriptions (user_id);
 create index on subscriptions (store, replaced_purchase_id) where replaced_purchase_id is not null;
 create index on subscriptions (refresh_at) where refresh_at is not null;
 alter table subscriptions enable row level security;
+grant select (user_id, store, plan, is_trial, expires_at) on subscriptions to pg_database_owner;
+create policy read_own on subscriptions for select using (user_id = (select current_user_id()));
 
 -- The user's longest-lasting subscription. It is active until `expires_at`, so expiry needs no write.
 create table entitlements (

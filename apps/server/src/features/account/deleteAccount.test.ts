@@ -2,6 +2,7 @@ import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { getCoachEndpoint } from '@coached/api/endpoints/coaches';
 import { listLogsEndpoint } from '@coached/api/endpoints/logs';
 import { expect, test } from 'vitest';
+import { createUsersOfEveryFeature, listTablesContaining } from '../../../test/accountFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = await setUpTestServer();
@@ -14,15 +15,31 @@ test('revokes the access token and the refresh token at once', async () => {
   await expect(member.call(listLogsEndpoint, {})).rejects.toMatchObject({ status: 401 });
 });
 
-test('removes the logs of the member', async () => {
-  const member = await server.createMember();
-  await member.saveLog();
+test('leaves no row about a member who used every feature', async () => {
+  const { member } = await createUsersOfEveryFeature(server);
 
   await member.call(deleteAccountEndpoint, {});
 
-  expect(
-    await server.runSql('select * from workout_logs where user_id = $1', [member.userId]),
-  ).toEqual([]);
+  expect(await listTablesContaining(server, [member.userId, member.email])).toEqual([]);
+});
+
+test('leaves no row about a coach who used every feature', async () => {
+  const { coach } = await createUsersOfEveryFeature(server);
+
+  await coach.call(deleteAccountEndpoint, {});
+
+  expect(await listTablesContaining(server, [coach.userId, coach.coachId, coach.email])).toEqual(
+    [],
+  );
+});
+
+test('removes a deleted coach’s workout and movement with the last member who logged them', async () => {
+  const { coach, member, workout, movement } = await createUsersOfEveryFeature(server);
+  await coach.call(deleteAccountEndpoint, {});
+
+  await member.call(deleteAccountEndpoint, {});
+
+  expect(await listTablesContaining(server, [workout.id, movement.id])).toEqual([]);
 });
 
 test('removes the member from the community size', async () => {

@@ -1,6 +1,7 @@
 import type { Selectable, Updateable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Users } from '../../database/tables.ts';
+import { ApiError } from '../../http/ApiError.ts';
 
 export type User = Selectable<Users>;
 
@@ -32,4 +33,22 @@ export async function updateUser(
   changes: Updateable<Users>,
 ): Promise<void> {
   await database.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
+
+export async function findUserById(database: Database, userId: string): Promise<User | null> {
+  const user = await database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return user ?? null;
+}
+
+export async function getUserEmail(database: Database, userId: string): Promise<string> {
+  const { email } = await database
+    .selectFrom('userEmails')
+    .select('email')
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `user ${userId} does not exist`));
+  return email;
 }
