@@ -10,6 +10,10 @@ export type Logger = PinoLogger;
 
 const EMAIL_ADDRESS_PATTERN = /[\w.+'-]{1,64}@[\w-]+\.[\w.-]+/g;
 
+function redactEmailAddresses(value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(EMAIL_ADDRESS_PATTERN, '[email]') : value;
+}
+
 /** Omits the extra properties of database, SMTP and HTTP client errors, which hold user data. */
 function serializeError(error: unknown): unknown {
   if (!(error instanceof Error)) {
@@ -18,7 +22,7 @@ function serializeError(error: unknown): unknown {
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    stack: error.stack?.replace(EMAIL_ADDRESS_PATTERN, '[email]'),
+    stack: redactEmailAddresses(error.stack),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }
@@ -29,5 +33,6 @@ function serializeRequest(request: FastifyRequest): unknown {
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+  const serializers = { err: serializeError, req: serializeRequest, msg: redactEmailAddresses };
+  return pino({ level, serializers }, destination);
 }

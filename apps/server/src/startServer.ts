@@ -25,8 +25,9 @@ export async function startServer(
     ...server,
     url,
     stop: async () => {
-      await jobRunner.stop();
-      await server.http.close();
+      // `close` ends only the idle connections. The others must not stay open after their response.
+      server.http.server.keepAliveTimeout = 1;
+      await Promise.all([server.http.close(), jobRunner.stop()]);
       for (const sender of Object.values(dependencies.pushSenders)) {
         await sender.close?.();
       }
