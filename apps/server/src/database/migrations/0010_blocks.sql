@@ -10,7 +10,8 @@ alter table user_blocks enable row level security;
 grant select, insert, delete on user_blocks to pg_database_owner;
 create policy access_own on user_blocks using (blocker_id = (select current_user_id()));
 
--- The users whom the caller has blocked, and those who have blocked the caller.
+-- The users whom the caller has blocked, and those who have blocked the caller. A suspended user
+-- counts as blocked by everyone, which hides their content until the suspension ends.
 create function current_blocked_ids() returns uuid[]
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
@@ -18,6 +19,8 @@ begin
     select blocked_id from user_blocks where blocker_id = current_user_id()
     union all
     select blocker_id from user_blocks where blocked_id = current_user_id()
+    union all
+    select id from users where suspended_at is not null
   );
 end $$;
 

@@ -1,18 +1,7 @@
 import { z } from 'zod';
 import { defineJob, type Job } from '../../jobs/job.ts';
-import { findReport, type Report } from './reportQueries.ts';
-
-/** Members' text is quoted as JSON, so a line break in it cannot imitate another field. */
-function formatReport(report: Report): string {
-  return [
-    `Report: ${report.id}`,
-    `Reason: ${JSON.stringify(report.reason)}`,
-    `Target: ${report.targetType} ${report.targetId}`,
-    `Content: ${JSON.stringify(report.content)}`,
-    `Author: ${JSON.stringify(report.authorName)}, user ${report.authorId}`,
-    `Community: ${report.coachId ?? 'none'}`,
-  ].join('\n');
-}
+import { formatReport } from './formatReport.ts';
+import { findReport } from './reportQueries.ts';
 
 export const emailReportJob = defineJob({
   name: 'email_report',

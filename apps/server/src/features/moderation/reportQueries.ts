@@ -42,7 +42,7 @@ export async function insertReport(
   return row?.id ?? null;
 }
 
-function selectReports(database: Database): SelectQueryBuilder<DB, 'reports', Report> {
+export function selectReports(database: Database): SelectQueryBuilder<DB, 'reports', Report> {
   return database
     .selectFrom('reports')
     .select(['id', 'createdAt', 'status', 'reason'])
