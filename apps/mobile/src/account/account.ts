@@ -1,15 +1,15 @@
 import type { ApiClient } from '@coached/api/client';
 import type { QueryClient } from '@tanstack/react-query';
 import { atom, useAtomValue, type Store } from 'jotai';
-import type { KeyValueStorage } from '../platform/keyValueStorage.ts';
 import type { Platform } from '../platform/platform.ts';
+import type { ErasableStorage } from './createErasableStorage.ts';
 
 /** The objects that exist once per signed-in user. Nothing in them is shared between accounts. */
 export type Account = {
   userId: string;
   platform: Platform;
   apiClient: ApiClient;
-  storage: KeyValueStorage;
+  storage: ErasableStorage;
   store: Store;
   queryClient: QueryClient;
   /** Leaves `storage` intact, so queued writes are sent when the same user signs in again. */

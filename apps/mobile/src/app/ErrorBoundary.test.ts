@@ -12,7 +12,7 @@ async function throwDuringSession() {
   const reports = [];
   let reportedUserId = null;
   const crashReporter = {
-    setUserId: (userId) => (reportedUserId = userId),
+    setUserId: (userId) => void (reportedUserId = userId),
     recordError: (error) => reports.push({ error, userId: reportedUserId }),
   };
   const DemoVideo = jest.fn(() => null);

@@ -58,7 +58,10 @@ type TextFieldBinding = {
 };
 
 /** A form whose field `Name` holds text. */
-type TextForm<Name extends string> = Pick<Form<Record<Name, string>>, 'values' | 'getError'> & {
+export type TextForm<Name extends string> = Pick<
+  Form<Record<Name, string>>,
+  'values' | 'getError'
+> & {
   setValue: (name: Name, text: string) => void;
 };
 

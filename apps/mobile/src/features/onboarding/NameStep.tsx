@@ -2,12 +2,12 @@ import { displayNameSchema } from '@coached/domain/profile';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useAccount } from '../../account/account.ts';
-import { bindTextField, useForm } from '../../forms/useForm.ts';
+import { useForm } from '../../forms/useForm.ts';
 import { AppText } from '../../ui/AppText.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
-import { TextField } from '../../ui/TextField.tsx';
+import { DisplayNameField } from '../profile/DisplayNameField.tsx';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
 
@@ -27,16 +27,7 @@ export function NameStep({ initialName, onContinue }: NameStepProps): ReactEleme
     >
       <ScrollContent>
         <AppText color="muted">Tell us your name, then answer five quick questions.</AppText>
-        <TextField
-          {...bindTextField(form, 'displayName')}
-          label="Your name"
-          hint="Other members see this name, never your email."
-          autoComplete="name"
-          autoCapitalize="words"
-          autoFocus
-          returnKeyType="next"
-          onSubmitEditing={form.submit}
-        />
+        <DisplayNameField form={form} returnKeyType="next" />
         <Button variant="text" label="Use a different email" onPress={signOut} />
       </ScrollContent>
     </Screen>

@@ -8,7 +8,7 @@ import {
 } from '@coached/domain/profile';
 import { getLocalDate, timestampSchema, toTimestamp } from '@coached/domain/zonedTime';
 import { atom, useAtomValue } from 'jotai';
-import { accountAtom, type Account } from '../../account/account.ts';
+import { accountAtom, useAccount, type Account } from '../../account/account.ts';
 import { createStoredAtom } from '../../sync/createStoredAtom.ts';
 import { refreshStoredAtom } from '../../sync/useSyncQuery.ts';
 import { defineWrite } from '../../sync/write.ts';
@@ -73,4 +73,11 @@ export async function syncProfile(account: Account): Promise<void> {
   if (profile && profile.timezone !== timezone) {
     saveProfile(account, { ...profile, timezone });
   }
+}
+
+/** Returns a function that queues `changes` and keeps the other fields. */
+export function useUpdateProfile(): (changes: Partial<ProfileInput>) => void {
+  const account = useAccount();
+  const profile = useProfile();
+  return (changes) => saveProfile(account, { ...profile, ...changes });
 }
