@@ -33,7 +33,8 @@ export function createPrivilegedSteps(services: Services) {
     insertRows,
     insertWorkout,
     createSession: (email: string) => createSession(services, email, clock.getNowMs()),
-    createCoachAccount: (coach) => createCoach(database, coach),
+    createCoachAccount: (coach) =>
+      database.transaction().execute((transaction) => createCoach(transaction, coach)),
 
     /** Inserts a workout of `coachId` as a pick, and returns the workout. */
     async insertPick({ position = 0, publishedAt = toTimestamp(clock.getNowMs()), ...overrides }) {
