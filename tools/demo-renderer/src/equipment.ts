@@ -12,7 +12,7 @@ export type DumbbellHold = HandHold | 'goblet' | 'cupped' | 'alternating' | 'flo
 export type KettlebellHold = HandHold | 'goblet' | 'alternating';
 
 /** A `HandHold` suspends it by the top handle. `sides` holds it between the hands. */
-export type BackpackHold = HandHold | 'sides' | 'back' | 'chest';
+export type BackpackHold = HandHold | 'sides' | 'chest';
 
 /** `floorPosition` is the center. `yawDeg` turns it leftward. */
 export type Furniture =

@@ -21,7 +21,7 @@ export function measureBodyPenetration(
 ): Measurement[] {
   let floorDepthCm = 0;
   let furnitureDepthCm = 0;
-  visitVertices(part.poseGeometry(skeleton), (vertex) => {
+  visitVertices(part.poseGeometry(skeleton, { skipsNormals: true }), (vertex) => {
     floorDepthCm = Math.max(floorDepthCm, -vertex.y);
     for (const box of furnitureBoxes) {
       furnitureDepthCm = Math.max(furnitureDepthCm, calculateDepthCm(box, vertex));
@@ -49,7 +49,9 @@ function listBodyCapsules({ head, pelvis, waist, chest, legs }: Skeleton): Capsu
 /** Measures how far the equipment `part` is inside the floor and inside the body. */
 export function measureEquipmentPenetration(part: Part, skeleton: Skeleton): Measurement[] {
   const points: Vector3[] = [];
-  visitVertices(part.poseGeometry(skeleton), (vertex) => points.push(vertex.clone()));
+  visitVertices(part.poseGeometry(skeleton, { skipsNormals: true }), (vertex) =>
+    points.push(vertex.clone()),
+  );
   if (BAR_PART_NAMES.includes(part.name)) {
     // A cylinder has vertices only at its ends, so the span between the hands is sampled.
     const gripSpan = new Line3(skeleton.arms[0].end, skeleton.arms[1].end);

@@ -1,4 +1,4 @@
-import { type BufferGeometry, Matrix4, type Quaternion, Vector3 } from 'three';
+import { type BufferGeometry, Matrix3, Matrix4, type Quaternion, Vector3 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import type { Skeleton } from '../rig/skeleton.ts';
 
@@ -6,8 +6,8 @@ export type Part = {
   name: string;
   /** True when the geometry is the same in every frame. */
   isStatic: boolean;
-  /** Returns world-space geometry that is valid until the next call. */
-  poseGeometry(skeleton: Skeleton): BufferGeometry;
+  /** Returns world-space geometry that is valid until the next call. Only shading needs normals. */
+  poseGeometry(skeleton: Skeleton, options?: { skipsNormals: boolean }): BufferGeometry;
 };
 
 export type Transform = [position: Vector3, rotation: Quaternion, scale?: Vector3];
@@ -29,14 +29,18 @@ export function createRigidPart(
   return {
     name,
     isStatic: false,
-    poseGeometry(skeleton) {
+    poseGeometry(skeleton, options) {
       const [position, rotation, scale = UNIT_SCALE] = calculateTransform(skeleton);
-      for (const attribute of ['position', 'normal']) {
-        worldGeometry
-          .getAttribute(attribute)
-          .array.set(localGeometry.getAttribute(attribute).array);
+      const matrix = new Matrix4().compose(position, rotation, scale);
+      const positions = worldGeometry.getAttribute('position');
+      positions.array.set(localGeometry.getAttribute('position').array);
+      positions.applyMatrix4(matrix);
+      if (!options?.skipsNormals) {
+        const normals = worldGeometry.getAttribute('normal');
+        normals.array.set(localGeometry.getAttribute('normal').array);
+        normals.applyNormalMatrix(new Matrix3().getNormalMatrix(matrix));
       }
-      return worldGeometry.applyMatrix4(new Matrix4().compose(position, rotation, scale));
+      return worldGeometry;
     },
   };
 }

@@ -29,16 +29,18 @@ export function createTorsoPart({ torsoProfile }: Athlete): Part {
   return {
     name: 'torso',
     isStatic: false,
-    poseGeometry({ waist, pelvisRotation, chestRotation }) {
+    poseGeometry({ waist, pelvisRotation, chestRotation }, options) {
       visitVertices(localGeometry, (vertex, index) => {
         const offset = index * 3;
         const chestWeight = MathUtils.smoothstep(vertex.y, -BLEND_DISTANCE_CM, BLEND_DISTANCE_CM);
         rotation.slerpQuaternions(pelvisRotation, chestRotation, chestWeight);
         vertex.applyQuaternion(rotation).add(waist).toArray(worldPositions, offset);
-        normal
-          .fromArray(localNormals, offset)
-          .applyQuaternion(rotation)
-          .toArray(worldNormals, offset);
+        if (!options?.skipsNormals) {
+          normal
+            .fromArray(localNormals, offset)
+            .applyQuaternion(rotation)
+            .toArray(worldNormals, offset);
+        }
       });
       return worldGeometry;
     },

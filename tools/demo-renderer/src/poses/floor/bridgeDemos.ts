@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
 import { BRIDGE, SUPINE } from '../shared/lying.ts';
-import { createRepetitionMotion } from './motions.ts';
+import { createTwoPoseRepetition } from '../shared/motions.ts';
 
 const HEELS_NEAR_HIPS: FootPose = { worldPosition: [39, 0, 11] };
 const BRIDGE_BOTTOM: Pose = { ...SUPINE, feet: HEELS_NEAR_HIPS };
@@ -24,11 +24,11 @@ const ELBOW_ROW_START: Pose = {
 };
 
 export const BRIDGE_DEMOS: Demo[] = [
-  { slug: 'glute-bridge', cameraYawDeg: 16, ...createRepetitionMotion(BRIDGE_BOTTOM, BRIDGE_TOP) },
+  { slug: 'glute-bridge', cameraYawDeg: 16, ...createTwoPoseRepetition(BRIDGE_BOTTOM, BRIDGE_TOP) },
   {
     slug: 'single-leg-glute-bridge',
     cameraYawDeg: 16,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...BRIDGE_BOTTOM, leftFoot: { hipAngles: [50, 0, 4], pitchDeg: 10 } },
       { ...BRIDGE_TOP, leftFoot: { hipAngles: [0, 0, 4], pitchDeg: 10 } },
     ),
@@ -36,7 +36,7 @@ export const BRIDGE_DEMOS: Demo[] = [
   {
     slug: 'tabletop-lift',
     cameraYawDeg: 18,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       {
         ...TABLETOP_SUPPORT,
         shoulderPosition: [-37, 56.6],
@@ -54,7 +54,7 @@ export const BRIDGE_DEMOS: Demo[] = [
   {
     slug: 'floor-elbow-row',
     cameraYawDeg: 10,
-    ...createRepetitionMotion(ELBOW_ROW_START, {
+    ...createTwoPoseRepetition(ELBOW_ROW_START, {
       ...ELBOW_ROW_START,
       pelvisPitchDeg: -72,
       spineFlexionDeg: -7,

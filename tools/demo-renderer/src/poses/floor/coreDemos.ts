@@ -2,7 +2,11 @@ import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
 import { SUPINE } from '../shared/lying.ts';
 import { alternateSides } from '../shared/mirror.ts';
-import { createHoldMotion, createRepetitionMotion, createReversingMotion } from './motions.ts';
+import {
+  createTwoBreathHold,
+  createTwoPoseRepetition,
+  createContinuousRepetition,
+} from '../shared/motions.ts';
 
 function createStraightLeg(hipFlexionDeg: number): FootPose {
   return { hipAngles: [hipFlexionDeg, -1, 4], pitchDeg: 25 };
@@ -40,7 +44,7 @@ export const CORE_DEMOS: Demo[] = [
   {
     slug: 'sit-up',
     cameraYawDeg: 34,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, SIT_UP_START],
         [0.55, { ...CRUNCH, pelvisPitchDeg: -80 }],
@@ -52,11 +56,11 @@ export const CORE_DEMOS: Demo[] = [
       0.15,
     ),
   },
-  { slug: 'crunch', cameraYawDeg: 28, ...createRepetitionMotion(SIT_UP_START, CRUNCH, 0.9) },
+  { slug: 'crunch', cameraYawDeg: 28, ...createTwoPoseRepetition(SIT_UP_START, CRUNCH, 0.9) },
   {
     slug: 'reverse-crunch',
     cameraYawDeg: 14,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...SUPINE, feet: TABLETOP_LEG },
       {
         ...SUPINE,
@@ -109,7 +113,7 @@ export const CORE_DEMOS: Demo[] = [
     slug: 'dead-bug',
     cameraYawDeg: 22,
     cameraPitchDeg: 18,
-    ...createRepetitionMotion(DEAD_BUG, {
+    ...createTwoPoseRepetition(DEAD_BUG, {
       ...DEAD_BUG,
       leftHand: createStraightArm(168),
       rightFoot: createStraightLeg(7),
@@ -137,7 +141,7 @@ export const CORE_DEMOS: Demo[] = [
   {
     slug: 'hollow-hold',
     cameraYawDeg: 12,
-    ...createHoldMotion(
+    ...createTwoBreathHold(
       { ...FLAT_BACK, feet: createStraightLeg(-2.5), hands: createStraightArm(9, 125) },
       {
         pelvisPosition: [0, 12.5],

@@ -1,5 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
+import { createContinuousRepetition } from '../shared/motions.ts';
 import { STANDING } from '../shared/standing.ts';
 import {
   type FootPlacement,
@@ -7,7 +8,6 @@ import {
   createStancePose,
   createSteppingKeyframes,
 } from './createSteppingKeyframes.ts';
-import { createReversingMotion } from './motions.ts';
 
 const BEAR_CRAWL_STANCES: Stance[] = [
   [85, 0, 0, [-107, 0, 72], [-107, 0, 72]],
@@ -59,7 +59,7 @@ export const CRAWL_DEMOS: Demo[] = [
   {
     slug: 'bear-crawl',
     cameraYawDeg: 18,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       createSteppingKeyframes(BEAR_CRAWL_STANCES, { startSec: 0, stepSec: 0.6 }),
       0.1,
     ),
@@ -68,7 +68,7 @@ export const CRAWL_DEMOS: Demo[] = [
   {
     slug: 'inchworm',
     cameraYawDeg: 20,
-    ...createReversingMotion([
+    ...createContinuousRepetition([
       [0, { ...STANDING, feet: INCHWORM_FEET }],
       [0.75, INCHWORM_FOLD],
       ...createSteppingKeyframes(INCHWORM_STANCES, { startSec: 1.3, stepSec: 0.4 }),
@@ -79,7 +79,7 @@ export const CRAWL_DEMOS: Demo[] = [
     slug: 'wall-walk',
     cameraYawDeg: 14,
     equipment: [{ type: 'wall', floorPosition: [-106.5, 0], heightCm: 220 }],
-    ...createReversingMotion([
+    ...createContinuousRepetition([
       [0, WALL_WALK_PRONE],
       [0.45, { ...WALL_WALK_PRONE, shoulderPosition: [37.3, 38], pelvisPitchDeg: 83 }],
       ...createSteppingKeyframes(WALL_WALK_STANCES, { startSec: 0.8, stepSec: 0.44 }),

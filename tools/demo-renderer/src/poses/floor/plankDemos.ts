@@ -1,8 +1,12 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import {
+  createTwoBreathHold,
+  createTwoPoseRepetition,
+  createContinuousRepetition,
+} from '../shared/motions.ts';
 import { FOREARM_PLANK, PLANK_FEET } from '../shared/plank.ts';
-import { createHoldMotion, createRepetitionMotion, createReversingMotion } from './motions.ts';
 
 const PALM_UNDER_SHOULDER: HandPose = { worldPosition: [32, 3, 20], palmContact: 1 };
 const LIFTED_PALM: HandPose = { worldPosition: [48, 10, 20], palmContact: 0.9 };
@@ -49,7 +53,7 @@ export const PLANK_DEMOS: Demo[] = [
   {
     slug: 'plank',
     cameraYawDeg: 16,
-    ...createHoldMotion(
+    ...createTwoBreathHold(
       {
         pelvisPosition: [-15.3, 22],
         pelvisPitchDeg: 76,
@@ -63,14 +67,14 @@ export const PLANK_DEMOS: Demo[] = [
   {
     slug: 'side-plank',
     cameraYawDeg: 72,
-    ...createHoldMotion(SIDE_PLANK_START, SIDE_PLANK, {
+    ...createTwoBreathHold(SIDE_PLANK_START, SIDE_PLANK, {
       leftHand: { shoulderAngles: [107, 90, 4], fingerExtension: 1 },
     }),
   },
   alternateSides({
     slug: 'plank-shoulder-tap',
     cameraYawDeg: 52,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       WIDE_PLANK,
       {
         ...WIDE_PLANK,
@@ -100,7 +104,7 @@ export const PLANK_DEMOS: Demo[] = [
   {
     slug: 'forearm-scapular-push-up',
     cameraYawDeg: 28,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       {
         legPitchDeg: 84.7,
         neckFlexionDeg: -4,
@@ -121,7 +125,7 @@ export const PLANK_DEMOS: Demo[] = [
   {
     slug: 'plank-to-down-dog',
     cameraYawDeg: 18,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, STACKED_PLANK],
         [0.4, createPikePose({ legPitchDeg: 62.6, pelvisPitchDeg: 87 }, 62)],

@@ -1,7 +1,11 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
 import { PRONE } from '../shared/lying.ts';
-import { createHoldMotion, createRepetitionMotion, createReversingMotion } from './motions.ts';
+import {
+  createTwoBreathHold,
+  createTwoPoseRepetition,
+  createContinuousRepetition,
+} from '../shared/motions.ts';
 
 /** Shows the shape of the arms, which a side view foreshortens. */
 const ELEVATED_CAMERA = { cameraYawDeg: -62, cameraPitchDeg: 34 };
@@ -22,7 +26,7 @@ export const PRONE_DEMOS: Demo[] = [
   {
     slug: 'superman',
     cameraYawDeg: 20,
-    ...createRepetitionMotion(RESTING, {
+    ...createTwoPoseRepetition(RESTING, {
       pelvisPosition: [0, 10],
       pelvisPitchDeg: 84,
       spineFlexionDeg: -16,
@@ -34,7 +38,7 @@ export const PRONE_DEMOS: Demo[] = [
   {
     slug: 'prone-y-raise',
     ...ELEVATED_CAMERA,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...RESTING, hands: createStraightArm(143, 70, 120) },
       { ...CHEST_HOVER, hands: createStraightArm(143, 101, 120) },
     ),
@@ -42,7 +46,7 @@ export const PRONE_DEMOS: Demo[] = [
   {
     slug: 'prone-t-raise',
     ...ELEVATED_CAMERA,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...RESTING, hands: createStraightArm(90, 81, 90) },
       { ...CHEST_HOVER, hands: { ...createStraightArm(90, 108, 90), shoulderProtractionCm: -2 } },
     ),
@@ -51,7 +55,7 @@ export const PRONE_DEMOS: Demo[] = [
     slug: 'prone-pulldown',
     ...ELEVATED_CAMERA,
     cameraPitchDeg: 46,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...CHEST_HOVER, hands: { ...createStraightArm(168, 75, 0), elbowSwivelDeg: 78 } },
       {
         ...CHEST_HOVER,
@@ -68,7 +72,7 @@ export const PRONE_DEMOS: Demo[] = [
     slug: 'reverse-snow-angel',
     ...ELEVATED_CAMERA,
     cameraPitchDeg: 46,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, { ...CHEST_HOVER, hands: createStraightArm(18, 135, 165) }],
         [0.85, { ...CHEST_HOVER, hands: createStraightArm(90, 93, 90) }],
@@ -81,7 +85,7 @@ export const PRONE_DEMOS: Demo[] = [
   {
     slug: 'prone-cobra-hold',
     cameraYawDeg: 22,
-    ...createHoldMotion(
+    ...createTwoBreathHold(
       { ...RESTING, hands: createStraightArm(14, 70, 165) },
       {
         ...RESTING,

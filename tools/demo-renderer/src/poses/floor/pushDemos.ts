@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
+import { createContinuousRepetition } from '../shared/motions.ts';
 import { HIGH_PLANK, PUSH_UP_BOTTOM } from '../shared/plank.ts';
-import { createReversingMotion } from './motions.ts';
 
 const HANDSTAND: Pose = {
   shoulderPosition: [0, 57.5],
@@ -71,7 +71,7 @@ export const PUSH_DEMOS: Demo[] = [
   {
     slug: 'hand-release-push-up',
     cameraYawDeg: 38,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, HIGH_PLANK],
         [1.1, CHEST_ON_FLOOR],

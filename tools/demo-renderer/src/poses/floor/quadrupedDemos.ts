@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createTwoPoseRepetition } from '../shared/motions.ts';
 import { QUADRUPED } from '../shared/quadruped.ts';
-import { createRepetitionMotion } from './motions.ts';
 
 const CAT: Pose = {
   ...QUADRUPED,
@@ -21,7 +21,7 @@ export const QUADRUPED_DEMOS: Demo[] = [
   alternateSides({
     slug: 'bird-dog',
     cameraYawDeg: 20,
-    ...createRepetitionMotion(QUADRUPED, {
+    ...createTwoPoseRepetition(QUADRUPED, {
       ...QUADRUPED,
       rightFoot: { hipAngles: [-13, 0, 3], pitchDeg: 15 },
       leftHand: { shoulderAngles: [170, 0, 4], fingerExtension: 1 },
@@ -30,17 +30,17 @@ export const QUADRUPED_DEMOS: Demo[] = [
   {
     slug: 'donkey-kick',
     cameraYawDeg: 14,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...QUADRUPED, rightFoot: { hipAngles: [16, 0, 100] } },
       { ...QUADRUPED, rightFoot: { hipAngles: [-58, 0, 90] } },
       0.85,
     ),
   },
-  { slug: 'cat-cow', cameraYawDeg: 10, ...createRepetitionMotion(COW, CAT, 2.2) },
+  { slug: 'cat-cow', cameraYawDeg: 10, ...createTwoPoseRepetition(COW, CAT, 2.2) },
   {
     slug: 'quadruped-thoracic-rotation',
     cameraYawDeg: 45,
-    ...createRepetitionMotion(
+    ...createTwoPoseRepetition(
       { ...HAND_BEHIND_HEAD, pelvisPitchDeg: 93, spineRotationDeg: 45 },
       { ...HAND_BEHIND_HEAD, pelvisPitchDeg: 62, spineRotationDeg: -55, neckRotationDeg: -10 },
       1.7,

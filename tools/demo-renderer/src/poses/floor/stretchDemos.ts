@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
 import { SUPINE } from '../shared/lying.ts';
+import { createTwoBreathHold, createContinuousRepetition } from '../shared/motions.ts';
 import { QUADRUPED } from '../shared/quadruped.ts';
-import { createHoldMotion, createReversingMotion } from './motions.ts';
 
 const CHILDS_POSE_START: Pose = {
   pelvisPosition: [0, 48],
@@ -101,7 +101,7 @@ export const STRETCH_DEMOS: Demo[] = [
   {
     slug: 'childs-pose',
     cameraYawDeg: 14,
-    ...createHoldMotion(
+    ...createTwoBreathHold(
       CHILDS_POSE_START,
       {
         ...CHILDS_POSE_START,
@@ -116,7 +116,7 @@ export const STRETCH_DEMOS: Demo[] = [
   {
     slug: 'downward-dog',
     cameraYawDeg: 12,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, { ...QUADRUPED, pelvisPitchDeg: 80, hands: DOG_HANDS }],
         [
@@ -139,7 +139,7 @@ export const STRETCH_DEMOS: Demo[] = [
     // The elbows slide in under the shoulders as the chest rises.
     hasSlidingContact: true,
     cameraYawDeg: 20,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, SPHINX_START],
         [0.7, SPHINX_MIDDLE],
@@ -152,7 +152,7 @@ export const STRETCH_DEMOS: Demo[] = [
   {
     slug: 'kneeling-hip-flexor-stretch',
     cameraYawDeg: 16,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, HALF_KNEELING],
         [0.6, TUCKED_HALF_KNEELING],
@@ -165,7 +165,7 @@ export const STRETCH_DEMOS: Demo[] = [
   {
     slug: 'worlds-greatest-stretch',
     cameraYawDeg: 30,
-    ...createReversingMotion(
+    ...createContinuousRepetition(
       [
         [0, LOW_LUNGE],
         [0.2, LOW_LUNGE],
@@ -204,7 +204,7 @@ export const STRETCH_DEMOS: Demo[] = [
     slug: 'figure-four-stretch',
     cameraYawDeg: 32,
     cameraPitchDeg: 28,
-    ...createHoldMotion(FIGURE_FOUR_START, FIGURE_FOUR, {
+    ...createTwoBreathHold(FIGURE_FOUR_START, FIGURE_FOUR, {
       pelvisPitchDeg: -96,
       spineFlexionDeg: 4,
     }),
@@ -213,7 +213,7 @@ export const STRETCH_DEMOS: Demo[] = [
     slug: 'supine-spinal-twist',
     cameraYawDeg: 50,
     cameraPitchDeg: 36,
-    ...createHoldMotion(
+    ...createTwoBreathHold(
       SPINAL_TWIST_START,
       {
         ...SPINAL_TWIST_START,

@@ -1,10 +1,10 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createHold } from '../shared/motions.ts';
 import { ARMS_DOWN, STANDING } from '../shared/standing.ts';
 import { HANDS_CLASPED } from './arms.ts';
 import { createCircles } from './createCircles.ts';
-import { createHold } from './createHold.ts';
 
 function createSwingingArm(
   elevationDeg: number,
@@ -31,11 +31,11 @@ export const ARM_DEMOS: Demo[] = [
   {
     slug: 'arm-circle',
     cameraYawDeg: 58,
-    posterTimeSec: 0.375,
     ...createCircles({ circleCount: 2, circleDurationSec: 1 }, (cosine, sine) => ({
       ...STANDING,
       hands: { shoulderAngles: [90 + 17 * sine, 84 - 17 * cosine, 4], fingerExtension: 1 },
     })),
+    posterTimeSec: 0.375,
   },
   alternateSides({
     slug: 'arm-swing',

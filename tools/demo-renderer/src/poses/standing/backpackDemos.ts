@@ -4,8 +4,8 @@ import type { HandPose, Pose } from '../../pose.ts';
 import { createSquatMotion } from '../shared/createSquatMotion.ts';
 import { createWalkingMotion } from '../shared/createWalkingMotion.ts';
 import { mirrorPose } from '../shared/mirror.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { HIP_HINGE, STANDING } from '../shared/standing.ts';
-import { createRepetition } from './createRepetition.ts';
 
 const BACKPACK_ON_CHEST: Equipment[] = [{ type: 'backpack', hold: 'chest' }];
 const BACKPACK_BETWEEN_HANDS: Equipment[] = [{ type: 'backpack', hold: 'sides' }];
@@ -48,7 +48,6 @@ export const BACKPACK_DEMOS: Demo[] = [
   {
     slug: 'backpack-deadlift',
     cameraYawDeg: 20,
-    posterTimeSec: 1.3,
     equipment: [{ type: 'backpack', hold: 'both' }],
     ...createRepetition([
       [0, { ...STANDING, hands: { floorPosition: [18, 4] } }],
@@ -66,7 +65,6 @@ export const BACKPACK_DEMOS: Demo[] = [
   {
     slug: 'backpack-row',
     cameraYawDeg: 22,
-    posterTimeSec: 1,
     equipment: BACKPACK_BETWEEN_HANDS,
     ...createRepetition([
       [
@@ -92,7 +90,6 @@ export const BACKPACK_DEMOS: Demo[] = [
   {
     slug: 'backpack-overhead-press',
     cameraYawDeg: 32,
-    posterTimeSec: 1.15,
     equipment: BACKPACK_BETWEEN_HANDS,
     ...createRepetition(
       [
@@ -106,12 +103,12 @@ export const BACKPACK_DEMOS: Demo[] = [
   {
     slug: 'backpack-curl',
     cameraYawDeg: 22,
-    posterTimeSec: 0.7,
     equipment: BACKPACK_BETWEEN_HANDS,
     ...createRepetition([
       [0, { ...STANDING, hands: { shoulderAngles: [18, -7, 12], wristRotationDeg: 90 } }],
       [1.1, { ...STANDING, hands: { shoulderAngles: [80, -6, 138], wristRotationDeg: 90 } }],
     ]),
+    posterTimeSec: 0.7,
   },
   {
     slug: 'backpack-russian-twist',

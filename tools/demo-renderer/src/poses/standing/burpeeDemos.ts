@@ -1,9 +1,9 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { PLANK_FEET } from '../shared/plank.ts';
 import { HIP_STANCE, STANDING } from '../shared/standing.ts';
 import { createStraightArm } from './arms.ts';
-import { createRepetition } from './createRepetition.ts';
 
 const FLOOR_HANDS: HandPose = { worldPosition: [30, 3, 25], palmContact: 1, elbowSwivelDeg: 15 };
 const STEPPING_FOOT: FootPose = { worldPosition: [-66, 10, 10], pitchDeg: 75 };
@@ -103,13 +103,12 @@ export const BURPEE_DEMOS: Demo[] = [
   {
     slug: 'squat-thrust',
     cameraYawDeg: 22,
-    posterTimeSec: 1.07,
     ...createRepetition(JUMP_TO_PLANK, 0.3),
+    posterTimeSec: 1.07,
   },
   {
     slug: 'step-back-burpee',
     cameraYawDeg: 22,
-    posterTimeSec: 1.6,
     ...createRepetition(
       [
         [0, STANDING],
@@ -131,5 +130,6 @@ export const BURPEE_DEMOS: Demo[] = [
       ],
       0.35,
     ),
+    posterTimeSec: 1.6,
   },
 ];

@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { createRepetition } from './createRepetition.ts';
+import { createRepetition } from '../shared/motions.ts';
 
 const DIP_CONTACTS: Pose = {
   feet: { worldPosition: [68, 0, 11] },
@@ -25,7 +25,6 @@ export const CHAIR_DEMOS: Demo[] = [
   {
     slug: 'chair-dip',
     cameraYawDeg: 18,
-    posterTimeSec: 1.1,
     equipment: [{ type: 'chair', floorPosition: [-20, 0] }],
     ...createRepetition([
       [0, { ...DIP_CONTACTS, pelvisPosition: [14, 53.7], pelvisPitchDeg: -14, neckFlexionDeg: 10 }],
@@ -35,27 +34,26 @@ export const CHAIR_DEMOS: Demo[] = [
   {
     slug: 'incline-push-up',
     cameraYawDeg: -10,
-    posterTimeSec: 0.5,
     equipment: [{ type: 'chair', floorPosition: [39, 0], yawDeg: 180 }],
     ...createRepetition([
       [0, { ...INCLINE_CONTACTS, legPitchDeg: 51.8 }],
       [1.15, { ...INCLINE_CONTACTS, legPitchDeg: 68 }],
     ]),
+    posterTimeSec: 0.5,
   },
   {
     slug: 'decline-push-up',
     cameraYawDeg: 18,
-    posterTimeSec: 0.65,
     equipment: [{ type: 'chair', floorPosition: [-116, 0] }],
     ...createRepetition([
       [0, { ...DECLINE_CONTACTS, legPitchDeg: 91.1 }],
       [1.15, { ...DECLINE_CONTACTS, legPitchDeg: 106, neckFlexionDeg: -12 }],
     ]),
+    posterTimeSec: 0.65,
   },
   {
     slug: 'seated-knee-tuck',
     cameraYawDeg: 20,
-    posterTimeSec: 1,
     equipment: [{ type: 'chair', floorPosition: [-14, 0] }],
     ...createRepetition([
       [0, { ...SEATED_RECLINE, feet: { hipAngles: [56, 0, 10], pitchDeg: 20 } }],

@@ -2,9 +2,9 @@ import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
 import { SUPINE } from '../shared/lying.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { ARMS_DOWN, HIP_STANCE, SQUAT_TOP, STANDING } from '../shared/standing.ts';
 import { HANDS_ON_HIPS, createArmSwing } from './arms.ts';
-import { createRepetition } from './createRepetition.ts';
 import { createSquatPose } from './createSquatPose.ts';
 
 const SOLE_ON_SEAT: FootPose = { worldPosition: [41, 44, 10], surfaceHeightCm: 44, yawDeg: 4 };
@@ -22,7 +22,6 @@ export const CHAIR_LEG_DEMOS: Demo[] = [
   {
     slug: 'chair-squat',
     cameraYawDeg: 20,
-    posterTimeSec: 1.3,
     equipment: [{ type: 'chair', floorPosition: [-41, 0] }],
     ...createRepetition([
       [0, { ...SQUAT_TOP, hands: ARMS_DOWN }],
@@ -32,7 +31,6 @@ export const CHAIR_LEG_DEMOS: Demo[] = [
   alternateSides({
     slug: 'chair-step-up',
     cameraYawDeg: -14,
-    posterTimeSec: 0.7,
     equipment: [
       { type: 'chair', floorPosition: [52, 0], yawDeg: 180 },
       { type: 'wall', floorPosition: [74, 0], heightCm: 230, widthCm: 80 },
@@ -72,11 +70,11 @@ export const CHAIR_LEG_DEMOS: Demo[] = [
       ],
       [1.75, { ...STANDING, pelvisPosition: [42, 136.8], feet: SOLE_ON_SEAT }],
     ]),
+    posterTimeSec: 0.7,
   }),
   {
     slug: 'bulgarian-split-squat',
     cameraYawDeg: 15,
-    posterTimeSec: 1.3,
     equipment: [{ type: 'chair', floorPosition: [-94, 0] }],
     ...createRepetition([
       [
@@ -105,7 +103,6 @@ export const CHAIR_LEG_DEMOS: Demo[] = [
   {
     slug: 'feet-elevated-glute-bridge',
     cameraYawDeg: -12,
-    posterTimeSec: 1.1,
     equipment: [{ type: 'chair', floorPosition: [62, 0], yawDeg: 180 }],
     ...createRepetition(
       [

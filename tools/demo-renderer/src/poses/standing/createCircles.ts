@@ -1,6 +1,6 @@
-import type { Demo, Keyframe } from '../../demo.ts';
+import type { Keyframe } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { createRepetition } from './createRepetition.ts';
+import { type Motion, createRepetition } from '../shared/motions.ts';
 
 type CircleTiming = { circleCount: number; circleDurationSec: number };
 
@@ -10,7 +10,7 @@ const KEYFRAMES_PER_CIRCLE = 8;
 export function createCircles(
   { circleCount, circleDurationSec }: CircleTiming,
   createPose: (cosine: number, sine: number) => Pose,
-): Pick<Demo, 'durationSec' | 'keyframes'> {
+): Motion {
   const keyframeCount = circleCount * KEYFRAMES_PER_CIRCLE + 1;
   const keyframes = Array.from({ length: keyframeCount }, (_, index): Keyframe => {
     const turnCount = index / KEYFRAMES_PER_CIRCLE;

@@ -1,10 +1,10 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { SQUAT_STANCE } from '../shared/standing.ts';
 import { HANDS_ON_HIPS } from './arms.ts';
 import { createCircles } from './createCircles.ts';
-import { createRepetition } from './createRepetition.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 
 const MID_SWING: Pose = {
@@ -31,7 +31,6 @@ export const HIP_DEMOS: Demo[] = [
   {
     slug: 'hip-circle',
     cameraYawDeg: 65,
-    posterTimeSec: 0.6,
     ...createCircles({ circleCount: 1, circleDurationSec: 2.4 }, (cosine, sine) => ({
       pelvisPosition: [1 + 11 * cosine, 89, 12 * sine],
       pelvisPitchDeg: -11 * cosine,
@@ -41,6 +40,7 @@ export const HIP_DEMOS: Demo[] = [
       feet: SQUAT_STANCE,
       hands: HANDS_ON_HIPS,
     })),
+    posterTimeSec: 0.6,
   },
   {
     slug: 'leg-swing',
@@ -52,7 +52,6 @@ export const HIP_DEMOS: Demo[] = [
   alternateSides({
     slug: 'knee-hug',
     cameraYawDeg: 32,
-    posterTimeSec: 1,
     ...createRepetition(
       [
         [0, NARROW_STANDING],

@@ -1,14 +1,13 @@
 import type { Demo } from '../../demo.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { HIP_HINGE, HIP_STANCE, STANDING } from '../shared/standing.ts';
 import { ARMS_CROSSED, HANDS_ON_HIPS, createStraightArm } from './arms.ts';
-import { createRepetition } from './createRepetition.ts';
 import { LEFT_LEG_STANCE } from './singleLegStance.ts';
 
 export const LEG_DEMOS: Demo[] = [
   {
     slug: 'calf-raise',
     cameraYawDeg: 8,
-    posterTimeSec: 0.9,
     ...createRepetition(
       [
         [0, { legPitchDeg: 2, feet: HIP_STANCE, hands: HANDS_ON_HIPS }],
@@ -20,7 +19,6 @@ export const LEG_DEMOS: Demo[] = [
   {
     slug: 'good-morning',
     cameraYawDeg: 18,
-    posterTimeSec: 1.4,
     ...createRepetition([
       [0, { ...STANDING, ...ARMS_CROSSED, pelvisPosition: [1, 92.2] }],
       [1.4, { ...HIP_HINGE, ...ARMS_CROSSED, pelvisPosition: [-21, 88], pelvisPitchDeg: 72 }],
@@ -29,7 +27,6 @@ export const LEG_DEMOS: Demo[] = [
   {
     slug: 'single-leg-deadlift',
     cameraYawDeg: 15,
-    posterTimeSec: 1.5,
     ...createRepetition([
       [
         0,

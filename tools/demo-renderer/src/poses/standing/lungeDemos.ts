@@ -1,9 +1,9 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
 import { alternateSides, mirrorPose } from '../shared/mirror.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { HIP_STANCE, STANDING } from '../shared/standing.ts';
 import { HANDS_CLASPED, HANDS_ON_HIPS, createArmSwing } from './arms.ts';
-import { createRepetition } from './createRepetition.ts';
 
 const LUNGE_START: Pose = { ...STANDING, hands: HANDS_ON_HIPS };
 const REAR_FOOT: FootPose = { worldPosition: [-88, 0, 11], pitchDeg: 55 };
@@ -32,7 +32,6 @@ export const LUNGE_DEMOS: Demo[] = [
   alternateSides({
     slug: 'lunge',
     cameraYawDeg: 20,
-    posterTimeSec: 1.35,
     ...createRepetition([
       [0, { ...LUNGE_START, feet: PIVOT_FOOT }],
       [
@@ -69,7 +68,6 @@ export const LUNGE_DEMOS: Demo[] = [
   alternateSides({
     slug: 'reverse-lunge',
     cameraYawDeg: 20,
-    posterTimeSec: 1.35,
     ...createRepetition([
       [0, STANDING],
       [
@@ -97,7 +95,6 @@ export const LUNGE_DEMOS: Demo[] = [
   {
     slug: 'split-squat',
     cameraYawDeg: 15,
-    posterTimeSec: 1.2,
     ...createRepetition([
       [0, { ...LUNGE_BOTTOM, pelvisPosition: [-34, 84.5], rightFoot: REAR_FOOT }],
       [1.2, LUNGE_BOTTOM],
@@ -106,7 +103,6 @@ export const LUNGE_DEMOS: Demo[] = [
   alternateSides({
     slug: 'lateral-lunge',
     cameraYawDeg: 72,
-    posterTimeSec: 1.1,
     ...createRepetition([
       [0, { ...WIDE_STANDING, pelvisPosition: [0, 83] }],
       [

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 import type { Demo } from '../../demo.ts';
 import type { FloorPoint, FootPose, HandPose, Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
-import { createRepetition } from './createRepetition.ts';
+import { createRepetition } from '../shared/motions.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 
 const ANKLE_TO_BALL_CM = 13;
@@ -74,7 +74,6 @@ export const ROTATION_DEMOS: Demo[] = [
   alternateSides({
     slug: 'standing-knee-to-elbow',
     cameraYawDeg: 62,
-    posterTimeSec: 0.65,
     ...createRepetition(
       [
         [0, { ...NARROW_STANDING, hands: HANDS_BY_EARS }],

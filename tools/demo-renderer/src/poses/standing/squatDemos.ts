@@ -1,10 +1,9 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createHold, createRepetition } from '../shared/motions.ts';
 import { ARMS_DOWN, SQUAT_STANCE, SQUAT_TOP } from '../shared/standing.ts';
 import { HANDS_CLASPED, createStraightArm } from './arms.ts';
-import { createHold } from './createHold.ts';
-import { createRepetition } from './createRepetition.ts';
 import { createSquatPose } from './createSquatPose.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 
@@ -15,7 +14,6 @@ export const SQUAT_DEMOS: Demo[] = [
   {
     slug: 'air-squat',
     cameraYawDeg: 28,
-    posterTimeSec: 1.25,
     ...createRepetition([
       [0, SQUAT_START],
       [0.6, { ...createSquatPose([-17, 70], 28), hands: createStraightArm(85) }],
@@ -25,7 +23,6 @@ export const SQUAT_DEMOS: Demo[] = [
   {
     slug: 'half-squat',
     cameraYawDeg: 20,
-    posterTimeSec: 1.1,
     ...createRepetition([
       [0, SQUAT_START],
       [1.1, createSquatPose([-19, 72], 30)],
@@ -34,7 +31,6 @@ export const SQUAT_DEMOS: Demo[] = [
   {
     slug: 'sumo-squat',
     cameraYawDeg: 72,
-    posterTimeSec: 1.3,
     ...createRepetition([
       [0, { pelvisPosition: [1, 88.8], feet: SUMO_STANCE, hands: HANDS_CLASPED }],
       [
@@ -52,7 +48,6 @@ export const SQUAT_DEMOS: Demo[] = [
   alternateSides({
     slug: 'pistol',
     cameraYawDeg: 22,
-    posterTimeSec: 1.6,
     ...createRepetition([
       [0, NARROW_STANDING],
       [

@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
+import { createHold } from '../shared/motions.ts';
 import { HIP_HINGE, STANDING } from '../shared/standing.ts';
 import { createStraightArm } from './arms.ts';
-import { createHold } from './createHold.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 
 export const STRETCH_DEMOS: Demo[] = [

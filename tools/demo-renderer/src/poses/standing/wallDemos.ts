@@ -1,9 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { Point, Pose } from '../../pose.ts';
+import { createHold, createRepetition } from '../shared/motions.ts';
 import { HIP_STANCE } from '../shared/standing.ts';
 import { ARMS_CROSSED } from './arms.ts';
-import { createHold } from './createHold.ts';
-import { createRepetition } from './createRepetition.ts';
 
 function createWallPlank(legPitchDeg: number, wristPosition: Point, elbowSwivelDeg: number): Pose {
   return {
@@ -34,17 +33,16 @@ export const WALL_DEMOS: Demo[] = [
   {
     slug: 'wall-push-up',
     cameraYawDeg: -16,
-    posterTimeSec: 0.6,
     equipment: [{ type: 'wall', floorPosition: [85, 0] }],
     ...createRepetition([
       [0, createWallPlank(12, [82, 127, 25], 25)],
       [1.2, createWallPlank(25, [82, 127, 25], 25)],
     ]),
+    posterTimeSec: 0.6,
   },
   {
     slug: 'wall-triceps-extension',
     cameraYawDeg: -12,
-    posterTimeSec: 1.2,
     equipment: [{ type: 'wall', floorPosition: [85, 0] }],
     ...createRepetition([
       [0, createWallPlank(12, [82, 154, 18], 0)],
@@ -54,7 +52,6 @@ export const WALL_DEMOS: Demo[] = [
   {
     slug: 'wall-elbow-row',
     cameraYawDeg: 14,
-    posterTimeSec: 1,
     equipment: [{ type: 'wall', floorPosition: [-52, 0] }],
     ...createRepetition(
       [
@@ -92,12 +89,12 @@ export const WALL_DEMOS: Demo[] = [
   {
     slug: 'wall-slide',
     cameraYawDeg: 62,
-    posterTimeSec: 0.7,
     equipment: [{ type: 'wall', floorPosition: [-30, 0], heightCm: 215, widthCm: 140 }],
     ...createRepetition([
       [0, createWallSlidePose([-8, 5, 48], 14)],
       [0.7, createWallSlidePose([-8, 33, 49], 54)],
       [1.4, createWallSlidePose([-8, 58, 39], 84)],
     ]),
+    posterTimeSec: 0.7,
   },
 ];

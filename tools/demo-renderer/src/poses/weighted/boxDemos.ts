@@ -2,8 +2,8 @@ import type { Demo, Keyframe } from '../../demo.ts';
 import type { Equipment } from '../../equipment.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
 import { alternateSides } from '../shared/mirror.ts';
+import { createEvenRepetition } from '../shared/motions.ts';
 import { HIP_STANCE, STANDING } from '../shared/standing.ts';
-import { createRepetition } from './motions/createRepetition.ts';
 
 const BOX_HEIGHT_CM = 50;
 const BOX: Equipment[] = [{ type: 'box', floorPosition: [62, 0], sizeCm: [50, BOX_HEIGHT_CM, 60] }];
@@ -112,7 +112,7 @@ export const BOX_DEMOS: Demo[] = [
     slug: 'box-step-up',
     cameraYawDeg: 14,
     equipment: BOX,
-    ...createRepetition(STEP_UP, 4.1),
+    ...createEvenRepetition(STEP_UP, 4.1),
     posterTimeSec: 1,
   }),
 ];

@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { Equipment } from '../../equipment.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { createRepetition } from './motions/createRepetition.ts';
+import { createEvenRepetition } from '../shared/motions.ts';
 
 const BAR_HEIGHT_CM = 228;
 const PULL_UP_BAR: Equipment[] = [{ type: 'pullUpBar', heightCm: BAR_HEIGHT_CM }];
@@ -33,7 +33,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     cameraYawDeg: 55,
     cameraPitchDeg: 8,
     equipment: PULL_UP_BAR,
-    ...createRepetition([
+    ...createEvenRepetition([
       DEAD_HANG,
       { ...PULL_MIDDLE, hands: OVERHAND_GRIP },
       { ...CHIN_OVER_BAR, hands: OVERHAND_GRIP },
@@ -44,7 +44,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     cameraYawDeg: 50,
     cameraPitchDeg: 8,
     equipment: PULL_UP_BAR,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...DEAD_HANG, shoulderPosition: [0, 165.1], hands: UNDERHAND_GRIP },
       { ...PULL_MIDDLE, hands: UNDERHAND_GRIP },
       { ...CHIN_OVER_BAR, hands: UNDERHAND_GRIP },
@@ -55,7 +55,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     cameraYawDeg: 50,
     cameraPitchDeg: 8,
     equipment: PULL_UP_BAR,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...DEAD_HANG, shoulderPosition: [0, 167], hands: WIDE_GRIP },
       { ...PULL_MIDDLE, shoulderPosition: [-20, 201], hands: WIDE_GRIP },
       {
@@ -72,7 +72,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     slug: 'scapular-pull-up',
     cameraYawDeg: -62,
     equipment: PULL_UP_BAR,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         {
           ...DEAD_HANG,
@@ -88,7 +88,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     slug: 'hanging-knee-raise',
     cameraYawDeg: 50,
     equipment: PULL_UP_BAR,
-    ...createRepetition([
+    ...createEvenRepetition([
       ACTIVE_HANG,
       {
         ...ACTIVE_HANG,
@@ -102,7 +102,7 @@ export const PULL_UP_BAR_DEMOS: Demo[] = [
     slug: 'toes-to-bar',
     cameraYawDeg: 50,
     equipment: PULL_UP_BAR,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         DEAD_HANG,
         {

@@ -2,7 +2,7 @@ import { type BufferGeometry, Quaternion, TorusGeometry } from 'three';
 import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
 import { mergeGeometries, mergeVertices } from 'three/addons/utils/BufferGeometryUtils.js';
 import type { BackpackHold } from '../../equipment.ts';
-import { SIDE_SIGNS, type Skeleton } from '../../rig/skeleton.ts';
+import type { Skeleton } from '../../rig/skeleton.ts';
 import { COLORS } from '../colors.ts';
 import { type Part, type Transform, createRigidPart } from '../part.ts';
 import { createShape } from '../shapes.ts';
@@ -22,16 +22,6 @@ function createBagShape(): BufferGeometry {
   ]);
 }
 
-function createStrapShapes(): BufferGeometry[] {
-  return SIDE_SIGNS.map((sign) =>
-    createShape(new TorusGeometry(12.6, 1, 6, 24).scale(1, 1.45, 2.2), COLORS.loadTrim, [
-      0.4,
-      -9.5,
-      10.5 * sign,
-    ]),
-  );
-}
-
 function getChestTransform({ chest, chestRotation }: Skeleton): Transform {
   return [chest, chestRotation];
 }
@@ -39,11 +29,6 @@ function getChestTransform({ chest, chestRotation }: Skeleton): Transform {
 export function createBackpackPart(hold: BackpackHold): Part {
   const bag = createBagShape();
   switch (hold) {
-    case 'back':
-      return createRigidPart('backpack', getChestTransform, [
-        bag.rotateY(Math.PI).translate(-18, -15, 0),
-        ...createStrapShapes(),
-      ]);
     case 'chest':
       return createRigidPart('backpack', getChestTransform, [bag.translate(20.5, -12, 0)]);
     case 'sides':

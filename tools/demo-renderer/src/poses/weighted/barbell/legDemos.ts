@@ -1,6 +1,7 @@
 import type { Demo } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
 import { BACK_RACK } from '../../shared/holds.ts';
+import { createEvenRepetition } from '../../shared/motions.ts';
 import {
   DEADLIFT_BOTTOM,
   HIP_HINGE,
@@ -9,7 +10,6 @@ import {
   SQUAT_TOP,
   STANDING,
 } from '../../shared/standing.ts';
-import { createRepetition } from '../motions/createRepetition.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import { ROMANIAN_BOTTOM, ROMANIAN_MIDDLE, ROMANIAN_TOP } from '../motions/liftingPoses.ts';
 import {
@@ -34,7 +34,7 @@ export const BARBELL_LEG_DEMOS: Demo[] = [
     slug: 'back-squat',
     cameraYawDeg: 52,
     equipment: BARBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         {
           ...SQUAT_TOP,
@@ -59,13 +59,13 @@ export const BARBELL_LEG_DEMOS: Demo[] = [
     slug: 'front-squat',
     cameraYawDeg: 50,
     equipment: BARBELL,
-    ...createRepetition([FRONT_SQUAT_TOP, FRONT_SQUAT_MIDDLE, FRONT_SQUAT_BOTTOM], 3.2),
+    ...createEvenRepetition([FRONT_SQUAT_TOP, FRONT_SQUAT_MIDDLE, FRONT_SQUAT_BOTTOM], 3.2),
   },
   {
     slug: 'overhead-squat',
     cameraYawDeg: 42,
     equipment: BARBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { ...SQUAT_TOP, pelvisPitchDeg: 3, hands: createSnatchLockout(0) },
         { ...SQUAT_MIDDLE, spineFlexionDeg: -2, hands: createSnatchLockout(15) },
@@ -102,7 +102,7 @@ export const BARBELL_LEG_DEMOS: Demo[] = [
     slug: 'deadlift',
     cameraYawDeg: 42,
     equipment: BARBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { ...DEADLIFT_BOTTOM, hands: DEADLIFT_GRIP },
         { ...HIP_HINGE, hands: DEADLIFT_GRIP },
@@ -116,7 +116,7 @@ export const BARBELL_LEG_DEMOS: Demo[] = [
     slug: 'romanian-deadlift',
     cameraYawDeg: 40,
     equipment: BARBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { ...ROMANIAN_TOP, hands: { floorPosition: [12.5, 25] } },
         { ...ROMANIAN_MIDDLE, hands: { floorPosition: [7, 25] } },
@@ -130,7 +130,7 @@ export const BARBELL_LEG_DEMOS: Demo[] = [
     cameraYawDeg: 56,
     cameraPitchDeg: 22,
     equipment: [...BARBELL, { type: 'bench', floorPosition: [-62, 0], yawDeg: 90 }],
-    ...createRepetition([
+    ...createEvenRepetition([
       {
         shoulderPosition: [-45.2, 56.6],
         pelvisPitchDeg: -50,

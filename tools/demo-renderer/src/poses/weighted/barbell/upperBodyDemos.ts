@@ -1,6 +1,6 @@
 import type { Demo } from '../../../demo.ts';
 import type { Pose } from '../../../pose.ts';
-import { createArmRepetition, createRepetition } from '../motions/createRepetition.ts';
+import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
 import { BENT_OVER } from '../motions/liftingPoses.ts';
 import {
   BARBELL,
@@ -33,7 +33,7 @@ export const BARBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'shoulder-press',
     cameraYawDeg: 50,
     equipment: BARBELL,
-    ...createRepetition([PRESS_START, PRESS_MIDDLE, PRESS_LOCKOUT], 3.2),
+    ...createEvenRepetition([PRESS_START, PRESS_MIDDLE, PRESS_LOCKOUT], 3.2),
   },
   {
     slug: 'push-press',

@@ -3,9 +3,9 @@ import type { HandPose, Point, Pose } from '../../../pose.ts';
 import { createWalkingMotion } from '../../shared/createWalkingMotion.ts';
 import { TWO_DUMBBELLS } from '../../shared/holds.ts';
 import { alternateSides } from '../../shared/mirror.ts';
+import { createEvenRepetition } from '../../shared/motions.ts';
 import { ARMS_DOWN, STANDING } from '../../shared/standing.ts';
 import { createDeadBugMotion, createRussianTwistMotion } from '../motions/coreMotions.ts';
-import { createRepetition } from '../motions/createRepetition.ts';
 import { createMarchMotion } from '../motions/legMotions.ts';
 import { SWING_STANCE, WIDE_PLANK_FEET } from '../motions/liftingPoses.ts';
 import {
@@ -90,7 +90,7 @@ export const DUMBBELL_CORE_DEMOS: Demo[] = [
     slug: 'dumbbell-side-bend',
     cameraYawDeg: 78,
     equipment: RIGHT_DUMBBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...STANDING, leftHand: HAND_BEHIND_HEAD, rightHand: DUMBBELL_AT_SIDE },
       {
         ...STANDING,
@@ -107,13 +107,13 @@ export const DUMBBELL_CORE_DEMOS: Demo[] = [
     cameraYawDeg: 75,
     equipment: CUPPED_DUMBBELL,
     hasSlidingContact: true,
-    ...createRepetition([CHOP_LOW, CHOP_HIGH], 2.6),
+    ...createEvenRepetition([CHOP_LOW, CHOP_HIGH], 2.6),
   },
   {
     slug: 'dumbbell-sit-up',
     cameraYawDeg: 28,
     equipment: CROSSWISE_DUMBBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         SIT_UP_START,
         { ...SIT_UP_START, pelvisPitchDeg: -70, spineFlexionDeg: 30, neckFlexionDeg: 12 },

@@ -4,8 +4,8 @@ import { createSquatMotion } from '../../shared/createSquatMotion.ts';
 import { DUMBBELL_RACK, GOBLET_HOLD, TWO_DUMBBELLS } from '../../shared/holds.ts';
 import { BRIDGE, SUPINE } from '../../shared/lying.ts';
 import { alternateSides } from '../../shared/mirror.ts';
+import { createEvenRepetition } from '../../shared/motions.ts';
 import { DEADLIFT_BOTTOM, STANDING } from '../../shared/standing.ts';
-import { createRepetition } from '../motions/createRepetition.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import {
   HANG_POSITION,
@@ -43,7 +43,7 @@ export const DUMBBELL_LEG_DEMOS: Demo[] = [
     slug: 'dumbbell-sumo-squat',
     cameraYawDeg: 62,
     equipment: CUPPED_DUMBBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...SUMO_TOP, hands: { floorPosition: [15, 4] } },
       {
         ...SUMO_TOP,
@@ -64,7 +64,7 @@ export const DUMBBELL_LEG_DEMOS: Demo[] = [
     slug: 'dumbbell-lateral-lunge',
     cameraYawDeg: 72,
     equipment: GOBLET_DUMBBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { pelvisPosition: [0, 82.8], feet: LATERAL_STANCE, hands: GOBLET_HOLD },
         {
@@ -82,7 +82,7 @@ export const DUMBBELL_LEG_DEMOS: Demo[] = [
     slug: 'dumbbell-deadlift',
     cameraYawDeg: 25,
     equipment: TWO_DUMBBELLS,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...STANDING, hands: DUMBBELL_AT_SIDE },
       {
         ...HANG_POSITION,
@@ -97,7 +97,7 @@ export const DUMBBELL_LEG_DEMOS: Demo[] = [
     slug: 'dumbbell-romanian-deadlift',
     cameraYawDeg: 36,
     equipment: TWO_DUMBBELLS,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { ...ROMANIAN_TOP, hands: { floorPosition: [17, 20] } },
         { ...ROMANIAN_MIDDLE, hands: { floorPosition: [11, 20] } },
@@ -111,7 +111,7 @@ export const DUMBBELL_LEG_DEMOS: Demo[] = [
     cameraYawDeg: 24,
     cameraPitchDeg: 18,
     equipment: CROSSWISE_DUMBBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       {
         ...SUPINE,
         hands: { chestOffset: [16.5, -43, 16], elbowSwivelDeg: 55, wristRotationDeg: 90 },

@@ -3,8 +3,8 @@ import type { HandPose, Pose } from '../../../pose.ts';
 import { DUMBBELL_RACK, TWO_DUMBBELLS } from '../../shared/holds.ts';
 import { SUPINE } from '../../shared/lying.ts';
 import { alternateSides } from '../../shared/mirror.ts';
+import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
 import { STANDING } from '../../shared/standing.ts';
-import { createArmRepetition, createRepetition } from '../motions/createRepetition.ts';
 import { BENT_OVER, DIP, STAGGERED_ROW, WIDE_PLANK_FEET } from '../motions/liftingPoses.ts';
 import {
   CROSSWISE_DUMBBELL,
@@ -105,7 +105,7 @@ export const DUMBBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'single-arm-dumbbell-row',
     cameraYawDeg: 24,
     equipment: RIGHT_DUMBBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...STAGGERED_ROW, rightHand: { floorPosition: [26, 21], wristRotationDeg: 90 } },
       { ...STAGGERED_ROW, rightHand: ROW_TOP },
     ]),
@@ -114,7 +114,7 @@ export const DUMBBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'renegade-row',
     cameraYawDeg: 36,
     equipment: TWO_DUMBBELLS,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         RENEGADE_PLANK,
         {

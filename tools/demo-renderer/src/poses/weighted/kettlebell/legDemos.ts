@@ -3,8 +3,8 @@ import type { HandPose, Pose } from '../../../pose.ts';
 import { createSquatMotion } from '../../shared/createSquatMotion.ts';
 import { KETTLEBELL_RACK } from '../../shared/holds.ts';
 import { BRIDGE, SUPINE } from '../../shared/lying.ts';
+import { createEvenRepetition } from '../../shared/motions.ts';
 import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_TOP } from '../../shared/standing.ts';
-import { createRepetition } from '../motions/createRepetition.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import {
   BALANCE_ARM,
@@ -55,7 +55,7 @@ export const KETTLEBELL_LEG_DEMOS: Demo[] = [
     slug: 'kettlebell-thruster',
     cameraYawDeg: 38,
     equipment: GOBLET_KETTLEBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         { ...GOBLET_STANCE, ...SQUAT_BOTTOM },
         { ...GOBLET_STANCE, ...SQUAT_MIDDLE },
@@ -76,7 +76,7 @@ export const KETTLEBELL_LEG_DEMOS: Demo[] = [
     slug: 'kettlebell-deadlift',
     cameraYawDeg: 42,
     equipment: TWO_HAND_KETTLEBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       {
         ...SWING_HIKE,
         pelvisPosition: [-30, 64.8],
@@ -96,7 +96,7 @@ export const KETTLEBELL_LEG_DEMOS: Demo[] = [
     slug: 'kettlebell-good-morning',
     cameraYawDeg: 22,
     equipment: GOBLET_KETTLEBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [ROMANIAN_TOP, ROMANIAN_MIDDLE, ROMANIAN_BOTTOM].map((pose) => ({
         ...pose,
         hands: HORNS_AT_CHEST,
@@ -108,7 +108,7 @@ export const KETTLEBELL_LEG_DEMOS: Demo[] = [
     slug: 'kettlebell-single-leg-deadlift',
     cameraYawDeg: 20,
     equipment: RIGHT_KETTLEBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         {
           ...LEFT_LEG_STANCE,
@@ -139,7 +139,7 @@ export const KETTLEBELL_LEG_DEMOS: Demo[] = [
     slug: 'kettlebell-glute-bridge',
     cameraYawDeg: 14,
     equipment: GOBLET_KETTLEBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...SUPINE, hands: HORNS_ON_HIPS },
       { ...BRIDGE, hands: { ...HORNS_ON_HIPS, chestOffset: [30.5, -39, 9] } },
     ]),

@@ -2,8 +2,8 @@ import type { Demo } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
 import { UP, convertToLocal } from '../../../rig/transforms.ts';
 import { calculateTrunkRotations, createTrunkChannels } from '../../../rig/trunk.ts';
+import { createEvenRepetition } from '../../shared/motions.ts';
 import { calculateStraightArmAngles } from '../motions/calculateStraightArmAngles.ts';
-import { createRepetition } from '../motions/createRepetition.ts';
 import { BALANCE_ARM } from '../motions/liftingPoses.ts';
 import { RIGHT_KETTLEBELL } from './kettlebellPoses.ts';
 
@@ -136,6 +136,6 @@ export const TURKISH_GET_UP_DEMO: Demo = {
   slug: 'turkish-get-up',
   cameraYawDeg: 128,
   equipment: RIGHT_KETTLEBELL,
-  ...createRepetition(STEPS.map(addVerticalArm), 11.3),
+  ...createEvenRepetition(STEPS.map(addVerticalArm), 11.3),
   posterTimeSec: 1.8,
 };

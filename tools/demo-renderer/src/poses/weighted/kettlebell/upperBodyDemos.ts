@@ -1,8 +1,8 @@
 import type { Demo } from '../../../demo.ts';
 import { KETTLEBELL_OVERHEAD, KETTLEBELL_RACK } from '../../shared/holds.ts';
 import { SUPINE } from '../../shared/lying.ts';
+import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
 import { SQUAT_STANCE, STANDING } from '../../shared/standing.ts';
-import { createArmRepetition, createRepetition } from '../motions/createRepetition.ts';
 import { BENT_OVER, STAGGERED_ROW, SUMO_TOP } from '../motions/liftingPoses.ts';
 import {
   GOBLET_KETTLEBELL,
@@ -21,7 +21,7 @@ export const KETTLEBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'kettlebell-two-hand-press',
     cameraYawDeg: 38,
     equipment: GOBLET_KETTLEBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       { ...STANDING, hands: HORNS_AT_CHEST },
       { ...STANDING, neckFlexionDeg: -12, hands: HORNS_AT_FOREHEAD },
       { ...STANDING, hands: HORNS_OVERHEAD },
@@ -31,7 +31,7 @@ export const KETTLEBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'kettlebell-strict-press',
     cameraYawDeg: 55,
     equipment: RIGHT_KETTLEBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [KETTLEBELL_RACK, KETTLEBELL_PRESS_MIDDLE, KETTLEBELL_OVERHEAD].map((rightHand) => ({
         ...STANDING,
         rightHand,
@@ -43,7 +43,7 @@ export const KETTLEBELL_UPPER_BODY_DEMOS: Demo[] = [
     cameraYawDeg: 10,
     cameraPitchDeg: 18,
     equipment: RIGHT_KETTLEBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       {
         ...SUPINE,
         rightHand: {
@@ -87,7 +87,7 @@ export const KETTLEBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'single-arm-kettlebell-row',
     cameraYawDeg: 24,
     equipment: RIGHT_KETTLEBELL,
-    ...createRepetition([
+    ...createEvenRepetition([
       {
         ...STAGGERED_ROW,
         rightHand: {
@@ -113,7 +113,7 @@ export const KETTLEBELL_UPPER_BODY_DEMOS: Demo[] = [
     slug: 'kettlebell-high-pull',
     cameraYawDeg: 60,
     equipment: TWO_HAND_KETTLEBELL,
-    ...createRepetition(
+    ...createEvenRepetition(
       [
         {
           ...SUMO_TOP,

@@ -1,6 +1,6 @@
 import type { HandPose, Pose } from '../../../pose.ts';
 import { mirrorPose } from '../../shared/mirror.ts';
-import { type Motion, createRepetition } from './createRepetition.ts';
+import { type Motion, createEvenRepetition } from '../../shared/motions.ts';
 
 const TABLETOP_LEGS: Pose = {
   pelvisPosition: [0, 12],
@@ -17,7 +17,7 @@ const RECLINED_SEAT: Pose = {
 /** Extends the right leg once, with the load in `hands` above the chest. */
 export function createDeadBugMotion(hands: HandPose): Motion {
   const start: Pose = { ...TABLETOP_LEGS, hands };
-  return createRepetition([start, { ...start, rightFoot: { hipAngles: [4, 0, 3] } }], 2.6);
+  return createEvenRepetition([start, { ...start, rightFoot: { hipAngles: [4, 0, 3] } }], 2.6);
 }
 
 /** Rotates the chest to the right with the hands of `upperBody`, then mirrors that pose. */

@@ -1,15 +1,15 @@
 import type { Keyframe } from '../../../demo.ts';
 import type { FootPose, Pose } from '../../../pose.ts';
 import { mirrorPose } from '../../shared/mirror.ts';
+import { type Motion, createEvenRepetition } from '../../shared/motions.ts';
 import { HIP_STANCE } from '../../shared/standing.ts';
-import { type Motion, createRepetition } from './createRepetition.ts';
 
 const LUNGE_FOOT: FootPose = { worldPosition: [-88, 0, 11], pitchDeg: 55 };
 const UPRIGHT: Pose = { pelvisPosition: [1, 92.8] };
 
 /** Returns one repetition of `legPoses` on each side. `upperBody` is not mirrored. */
 function alternateLegs(legPoses: Pose[], upperBody: Pose, repetitionSec: number): Motion {
-  const { keyframes, posterTimeSec } = createRepetition(legPoses, repetitionSec);
+  const { keyframes, posterTimeSec } = createEvenRepetition(legPoses, repetitionSec);
   const mirroredKeyframes = keyframes.map(([timeSec, pose]): Keyframe => [
     timeSec + repetitionSec,
     mirrorPose(pose),
