@@ -14,6 +14,7 @@ import { serveLiveUpdates } from './features/live/serveLiveUpdates.ts';
 import { serveStudio } from './features/studio/serveStudio.ts';
 import { ApiError } from './http/ApiError.ts';
 import { handleError } from './http/handleError.ts';
+import { RequestLogController } from './http/RequestLogController.ts';
 import { createRouter } from './http/router.ts';
 import { createServices, type ServerDependencies, type Services } from './services.ts';
 
@@ -27,6 +28,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const http = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.trustedProxyCount,
     frameworkErrors: handleError,

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger.ts';
+import { camelCaseResultPlugin, SnakeCaseDialect } from './snakeCaseDialect.ts';
 import type { DB } from './tables.ts';
 
 /** A connection pool or a transaction. */
@@ -37,7 +38,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 /** `destroy()` on the result also ends `pool`. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool }),
+    plugins: [camelCaseResultPlugin],
   });
 }

@@ -22,6 +22,10 @@ export function selectPage<Tables, TableName extends keyof Tables, Row>(
     : firstPage;
 }
 
+export function encodeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** Returns the sort key of the last row of the previous page, or null for the first page. */
 export function decodeCursor<Key>(
   cursor: string | undefined,
@@ -45,6 +49,5 @@ export function buildPage<Key, Row extends Key>(rows: Row[], keySchema: z.ZodTyp
   if (rows.length <= PAGE_SIZE) {
     return { items, nextCursor: null };
   }
-  const lastKey = keySchema.parse(items.at(-1));
-  return { items, nextCursor: Buffer.from(JSON.stringify(lastKey)).toString('base64url') };
+  return { items, nextCursor: encodeCursor(keySchema.parse(items.at(-1))) };
 }
