@@ -9,7 +9,7 @@ export type Job<Payload = unknown> = {
   /** A crontab pattern in UTC. A scheduled run receives an empty payload. */
   schedule?: string;
   maxAttempts: number;
-  /** Can be called more than once for one payload, so it must be idempotent. */
+  /** Must be idempotent, unless `maxAttempts` is 1 and the job has no `schedule`. */
   run(services: Services, payload: Payload): Promise<void>;
 };
 

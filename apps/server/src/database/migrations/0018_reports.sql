@@ -25,6 +25,7 @@ create table reports (
   content text not null,
   reason text not null,
   status report_status not null default 'open',
+  is_emailed boolean not null default false,
   created_at timestamptz(3) not null default current_request_time(),
   unique (reporter_id, target_id, target_type),
   check (reporter_id <> author_id)
