@@ -32,9 +32,14 @@ export function drawBoolean(random: Random, probability: number): boolean {
   return uniformFloat64(random) < probability;
 }
 
+/** Returns an integer from `min` to `max`, inclusive. */
+export function drawInteger(random: Random, min: number, max: number): number {
+  return uniformInt(random, min, max);
+}
+
 /** Returns a version 4 UUID. It is reproducible from the seed, so it is not globally unique. */
 export function drawUuid(random: Random): string {
   return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    uniformInt(random, 0, 15).toString(16),
+    drawInteger(random, 0, 15).toString(16),
   );
 }
