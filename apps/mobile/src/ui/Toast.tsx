@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText.tsx';
 import { useColors } from './theme.ts';
-import { CONTROL_RADIUS, SPACING } from './tokens.ts';
+import { CONTROL_HEIGHT, CONTROL_RADIUS, SPACING } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
+/** Appears below the header, so that Back and the header actions stay reachable. */
 export function Toast({
   message,
   onPress,
@@ -18,7 +19,7 @@ export function Toast({
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.toast, { top: insets.top + SPACING.small, backgroundColor: colors.text }]}
+      style={[styles.toast, { top: insets.top + CONTROL_HEIGHT, backgroundColor: colors.text }]}
     >
       <AppText variant="label" color="background" numberOfLines={4}>
         {message}
