@@ -53,6 +53,12 @@ export async function launchAs(user, phoneOptions = {}) {
   return phone;
 }
 
+/** Makes the app sync its logs, schedule, profile and entitlement. */
+export async function returnToForeground(phone) {
+  await phone.setForeground(false);
+  await phone.setForeground(true);
+}
+
 /** Waits until the persisted query cache contains every one of `texts`. */
 export function waitUntilCached(phone, user, ...texts: string[]) {
   return waitFor(() =>

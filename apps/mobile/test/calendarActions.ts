@@ -36,11 +36,6 @@ export async function deleteTodaysEntry() {
   await pressButton('Delete entry');
 }
 
-export async function returnToForeground(phone) {
-  await phone.setForeground(false);
-  await phone.setForeground(true);
-}
-
 export async function restartOffline(phone) {
   await phone.killApp();
   await phone.setOnline(false);

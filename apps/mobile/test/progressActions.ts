@@ -3,12 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { enterText, launchAs, openTab, pressButton, waitUntilSynced } from './actions.ts';
 import { server } from './server.ts';
 
-/** Returning to the foreground syncs the logs, the profile and the entitlement. */
-export async function reopenApp(phone) {
-  await phone.setForeground(false);
-  await phone.setForeground(true);
-}
-
 export async function launchInHistory(member, phoneOptions = {}) {
   const phone = await launchAs(member, phoneOptions);
   await openTab('Progress');

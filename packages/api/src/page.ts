@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 export const PAGE_SIZE = 20;
 
-/** The opaque `nextCursor` of the previous page. */
-export const cursorSchema = z.string().max(1000);
+const cursorSchema = z.string().max(1000);
+
+/** `cursor` is the opaque `nextCursor` of the previous page. */
+export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 

@@ -66,3 +66,9 @@ test.each([
 test('the dates end with the last day that counts', () => {
   expect(formatChallengeDates(period)).toBe('Jan 4 – Jan 17, 2027');
 });
+
+test('dates in two years name both years', () => {
+  expect(formatChallengeDates({ startDate: '2026-12-28', weeks: 6 })).toBe(
+    'Dec 28, 2026 – Feb 7, 2027',
+  );
+});

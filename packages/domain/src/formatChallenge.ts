@@ -5,7 +5,13 @@ import {
   type ChallengePeriod,
   type GoalUnit,
 } from './challenge.ts';
-import { addDays, countDaysBetween, formatLocalDate, type LocalDate } from './localDate.ts';
+import {
+  addDays,
+  countDaysBetween,
+  formatLocalDate,
+  formatShortDate,
+  type LocalDate,
+} from './localDate.ts';
 import { formatCount } from './text.ts';
 
 /** Returns text such as "Starts in 5 days", "Week 3 of 6" or "Ended". */
@@ -20,10 +26,10 @@ export function formatChallengeStatus(period: ChallengePeriod, today: LocalDate)
   return dayCount === 1 ? 'Starts tomorrow' : `Starts in ${dayCount} days`;
 }
 
-/** Returns the first and the last day, such as "Jan 4 – Feb 14, 2027". */
+/** Returns the first and the last day: "Jan 4 – Feb 14, 2027" or "Dec 28, 2026 – Feb 7, 2027". */
 export function formatChallengeDates(period: ChallengePeriod): string {
   const lastDate = addDays(getChallengeEndDate(period), -1);
-  return `${formatLocalDate(period.startDate, 'MMM D')} – ${formatLocalDate(lastDate, 'MMM D, YYYY')}`;
+  return `${formatShortDate(period.startDate, lastDate)} – ${formatLocalDate(lastDate, 'MMM D, YYYY')}`;
 }
 
 /** Returns text such as "6/10". `progressTotal` is not capped at `goalTarget`. */

@@ -50,3 +50,9 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
 export function formatLocalDate(date: LocalDate, template: string): string {
   return dayjs.utc(date).format(template);
 }
+
+/** Returns "Jan 4", or "Dec 28, 2026" for a date in another year than `referenceDate`. */
+export function formatShortDate(date: LocalDate, referenceDate: LocalDate): string {
+  const isSameYear = formatLocalDate(date, 'YYYY') === formatLocalDate(referenceDate, 'YYYY');
+  return formatLocalDate(date, isSameYear ? 'MMM D' : 'MMM D, YYYY');
+}

@@ -1,7 +1,7 @@
 import { saveLogsOn } from '@coached/server/test/logFixtures';
 import { screen } from '@testing-library/react-native';
-import { launchAs, openTab, pressButton, waitUntilSynced } from '../actions.ts';
-import { reopenApp, saveActivity } from '../progressActions.ts';
+import { launchAs, openTab, pressButton, returnToForeground, waitUntilSynced } from '../actions.ts';
+import { saveActivity } from '../progressActions.ts';
 import { server } from '../server.ts';
 
 /** With a goal of 2 that was met in the week of December 21, logs once in the week of December 28. */
@@ -30,7 +30,7 @@ test('Progress shows a streak of 0 in the week after', async () => {
   const phone = await logOnceAfterCompleteWeek();
 
   await phone.setTime('2027-01-04T00:00:00Z');
-  await reopenApp(phone);
+  await returnToForeground(phone);
   await openTab('Progress');
 
   await screen.findByText('Weekly minutes');

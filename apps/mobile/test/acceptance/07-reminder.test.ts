@@ -2,12 +2,17 @@ import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { toTimestamp } from '@coached/domain/zonedTime';
 import { scheduleWorkout } from '@coached/server/test/scheduleFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
-import { launchWithPick, pickDateTime, pressButton, startSession } from '../actions.ts';
+import {
+  launchWithPick,
+  pickDateTime,
+  pressButton,
+  returnToForeground,
+  startSession,
+} from '../actions.ts';
 import {
   deleteTodaysEntry,
   launchWithEntry,
   openTodaysEntry,
-  returnToForeground,
   schedulePick,
 } from '../calendarActions.ts';
 

@@ -3,7 +3,7 @@ import { localDateSchema } from '@coached/domain/localDate';
 import { workoutSchema } from '@coached/domain/workout';
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 import { coachParamsSchema } from './coaches.ts';
 
 export const challengeProgressSchema = z.object({
@@ -48,7 +48,7 @@ export const listChallengesEndpoint = defineEndpoint({
   summary: 'List the published challenges of a coach, latest start first',
   access: 'signedIn',
   params: coachParamsSchema,
-  query: z.object({ cursor: cursorSchema.optional() }),
+  query: pageQuerySchema,
   response: createPageSchema(challengeSchema),
 });
 

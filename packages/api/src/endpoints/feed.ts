@@ -3,7 +3,7 @@ import { reactionInputSchema, reactionSymbolSchema } from '@coached/domain/feed/
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 const reactionSchema = z.object({
   id: z.uuid(),
@@ -18,7 +18,6 @@ export type Reaction = z.infer<typeof reactionSchema>;
 
 const postParamsSchema = z.object({ logId: z.uuid() });
 const reactionParamsSchema = z.object({ reactionId: z.uuid() });
-const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
 export const listFeedEndpoint = defineEndpoint({
   method: 'GET',

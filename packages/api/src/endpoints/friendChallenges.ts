@@ -1,10 +1,10 @@
 import { friendChallengeStatusSchema } from '@coached/domain/friendChallenge';
+import { publicMemberSchema } from '@coached/domain/publicMember';
 import { workoutSchema } from '@coached/domain/workout';
 import { workoutLogSchema } from '@coached/domain/workoutLog';
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint.ts';
-import { publicMemberSchema } from './friends.ts';
 
 const sharedResultSchema = workoutLogSchema.pick({
   durationSec: true,

@@ -1,16 +1,9 @@
 import { friendRelationSchema } from '@coached/domain/friendship';
+import { publicMemberSchema } from '@coached/domain/publicMember';
 import { searchTextSchema } from '@coached/domain/text';
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-
-/** What any member can see of another. */
-export const publicMemberSchema = z.object({
-  userId: z.uuid(),
-  displayName: z.string(),
-  avatarUrl: z.string().nullable(),
-});
-export type PublicMember = z.infer<typeof publicMemberSchema>;
 
 const memberMatchSchema = publicMemberSchema.extend({ isTeammate: z.boolean() });
 export type MemberMatch = z.infer<typeof memberMatchSchema>;

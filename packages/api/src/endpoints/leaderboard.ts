@@ -1,6 +1,6 @@
+import { publicMemberSchema } from '@coached/domain/publicMember';
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint.ts';
-import { publicMemberSchema } from './friends.ts';
 
 export const TOP_TEAMMATE_COUNT = 50;
 

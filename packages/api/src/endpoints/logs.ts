@@ -1,7 +1,7 @@
 import { logChangesSchema, logInputSchema, workoutLogSchema } from '@coached/domain/workoutLog';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 const storedLogSchema = workoutLogSchema.extend({
   id: z.uuid(),
@@ -36,7 +36,7 @@ export const listLogsEndpoint = defineEndpoint({
   path: '/v1/logs',
   summary: 'List own logs, most recently saved first',
   access: 'signedIn',
-  query: z.object({ cursor: cursorSchema.optional() }),
+  query: pageQuerySchema,
   response: createPageSchema(storedLogSchema),
 });
 

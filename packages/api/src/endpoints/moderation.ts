@@ -1,8 +1,8 @@
-import { authorSchema } from '@coached/domain/feed/post';
 import { reportInputSchema } from '@coached/domain/feed/report';
+import { publicMemberSchema } from '@coached/domain/publicMember';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 const blockParamsSchema = z.object({ userId: z.uuid().toLowerCase() });
 
@@ -20,8 +20,8 @@ export const listBlockedMembersEndpoint = defineEndpoint({
   path: '/v1/blocks',
   summary: 'List the members whom the caller has blocked, most recent first',
   access: 'signedIn',
-  query: z.object({ cursor: cursorSchema.optional() }),
-  response: createPageSchema(authorSchema),
+  query: pageQuerySchema,
+  response: createPageSchema(publicMemberSchema),
 });
 
 export const blockMemberEndpoint = defineEndpoint({

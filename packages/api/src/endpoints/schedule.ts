@@ -6,7 +6,7 @@ import {
 import { workoutSchema } from '@coached/domain/workout';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 export const scheduledWorkoutSchema = scheduleEntrySchema.extend({ workout: workoutSchema });
 export type ScheduledWorkout = z.infer<typeof scheduledWorkoutSchema>;
@@ -24,7 +24,7 @@ export const listScheduleEndpoint = defineEndpoint({
   path: '/v1/scheduled_workouts',
   summary: 'List own scheduled workouts with their status, earliest first',
   access: 'signedIn',
-  query: scheduleRangeSchema.extend({ cursor: cursorSchema.optional() }),
+  query: scheduleRangeSchema.extend(pageQuerySchema.shape),
   response: createPageSchema(scheduledWorkoutSchema.extend({ status: scheduleStatusSchema })),
 });
 

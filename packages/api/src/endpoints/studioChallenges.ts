@@ -3,7 +3,7 @@ import { workoutSchema } from '@coached/domain/workout';
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 import { challengeParamsSchema, challengeSchema } from './challenges.ts';
 
 const progressSnapshotSchema = z.object({ takenAt: timestampSchema, progressTotal: z.int() });
@@ -21,7 +21,7 @@ export const listStudioChallengesEndpoint = defineEndpoint({
   path: '/v1/studio/challenges',
   summary: 'List the caller’s challenges and drafts, latest start first',
   access: 'coach',
-  query: z.object({ cursor: cursorSchema.optional() }),
+  query: pageQuerySchema,
   response: createPageSchema(challengeSchema),
 });
 

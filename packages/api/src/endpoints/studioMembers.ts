@@ -1,11 +1,11 @@
-import { authorSchema } from '@coached/domain/feed/post';
+import { publicMemberSchema } from '@coached/domain/publicMember';
 import { searchTextSchema } from '@coached/domain/text';
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
-const coachedMemberSchema = authorSchema.extend({
+const coachedMemberSchema = publicMemberSchema.extend({
   joinedAt: timestampSchema,
   streakWeekCount: z.int(),
   lastTrainedAt: timestampSchema.nullable(),
@@ -17,7 +17,7 @@ export const listCoachedMembersEndpoint = defineEndpoint({
   path: '/v1/studio/members',
   summary: 'List or search the caller’s members, newest first',
   access: 'coach',
-  query: z.object({ search: searchTextSchema.default(''), cursor: cursorSchema.optional() }),
+  query: pageQuerySchema.extend({ search: searchTextSchema.default('') }),
   response: createPageSchema(coachedMemberSchema),
 });
 

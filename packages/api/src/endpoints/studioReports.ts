@@ -2,7 +2,7 @@ import { reportInputSchema } from '@coached/domain/feed/report';
 import { timestampSchema } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 const openReportSchema = reportInputSchema.extend({
   id: z.uuid(),
@@ -18,7 +18,7 @@ export const listOpenReportsEndpoint = defineEndpoint({
   path: '/v1/studio/reports',
   summary: 'List the open reports in the caller’s community, newest first',
   access: 'coach',
-  query: z.object({ cursor: cursorSchema.optional() }),
+  query: pageQuerySchema,
   response: createPageSchema(openReportSchema),
 });
 

@@ -2,7 +2,7 @@ import { searchTextSchema } from '@coached/domain/text';
 import { workoutContentSchema, workoutSchema } from '@coached/domain/workout';
 import { z } from 'zod';
 import { defineEndpoint, emptyResponseSchema } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 export const workoutParamsSchema = z.object({ workoutId: z.uuid().toLowerCase() });
 
@@ -17,10 +17,9 @@ export const listCoachWorkoutsEndpoint = defineEndpoint({
   path: '/v1/studio/workouts',
   summary: 'List the caller’s own workouts, newest first',
   access: 'coach',
-  query: z.object({
+  query: pageQuerySchema.extend({
     search: searchTextSchema.default(''),
     status: z.enum(['active', 'archived']).default('active'),
-    cursor: cursorSchema.optional(),
   }),
   response: createPageSchema(workoutSchema),
 });

@@ -8,7 +8,7 @@ import {
 import { workoutSchema } from '@coached/domain/workout';
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint.ts';
-import { createPageSchema, cursorSchema } from '../page.ts';
+import { createPageSchema, pageQuerySchema } from '../page.ts';
 
 const minutesSchema = z.coerce.number<number>().int().min(0).max(600);
 
@@ -30,7 +30,7 @@ export const listWorkoutsEndpoint = defineEndpoint({
   path: '/v1/workouts',
   summary: 'List library workouts',
   access: 'signedIn',
-  query: libraryFiltersSchema.extend({ cursor: cursorSchema.optional() }),
+  query: libraryFiltersSchema.extend(pageQuerySchema.shape),
   response: createPageSchema(workoutSchema),
 });
 

@@ -1,14 +1,8 @@
 import { z } from 'zod';
+import { publicMemberSchema } from '../publicMember.ts';
 import { workoutLogSchema } from '../workoutLog.ts';
 import { timestampSchema } from '../zonedTime.ts';
 import { commentTextSchema, reactionSymbolSchema, type ReactionSymbol } from './reaction.ts';
-
-export const authorSchema = z.object({
-  userId: z.uuid(),
-  displayName: z.string(),
-  avatarUrl: z.string().nullable(),
-});
-export type Author = z.infer<typeof authorSchema>;
 
 const reactionCountSchema = z.object({
   symbol: reactionSymbolSchema,
@@ -33,7 +27,7 @@ export const postSchema = workoutLogSchema
   })
   .extend({
     logId: z.uuid(),
-    author: authorSchema,
+    author: publicMemberSchema,
     createdAt: timestampSchema,
     hasRecord: z.boolean(),
     isAdapted: z.boolean(),
@@ -46,7 +40,7 @@ export type Post = z.infer<typeof postSchema>;
 
 export const postCommentSchema = z.object({
   id: z.uuid(),
-  author: authorSchema,
+  author: publicMemberSchema,
   text: commentTextSchema,
   createdAt: timestampSchema,
 });

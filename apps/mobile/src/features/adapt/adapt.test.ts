@@ -5,10 +5,10 @@ import {
   launchWithPick,
   pressButton,
   pressControl,
+  returnToForeground,
   startSession,
   waitUntilSynced,
 } from '../../../test/actions.ts';
-import { returnToForeground } from '../../../test/calendarActions.ts';
 import { listServerLogs } from '../../../test/server.ts';
 
 const SWING = { movementId: getMovementId('kettlebell-swing'), reps: 10, loadKg: 24 };

@@ -12,14 +12,10 @@ import {
   pickDateTime,
   pressButton,
   pressControl,
+  returnToForeground,
   waitUntilSynced,
 } from '../../../test/actions.ts';
-import {
-  deleteTodaysEntry,
-  launchWithEntry,
-  returnToForeground,
-  schedulePick,
-} from '../../../test/calendarActions.ts';
+import { deleteTodaysEntry, launchWithEntry, schedulePick } from '../../../test/calendarActions.ts';
 import { server } from '../../../test/server.ts';
 
 test('adds a library workout on the selected day', async () => {

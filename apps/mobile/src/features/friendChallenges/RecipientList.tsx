@@ -1,5 +1,5 @@
-import type { PublicMember } from '@coached/api/endpoints/friends';
 import { calculateFriendChallengeExpiry, isOpenStatus } from '@coached/domain/friendChallenge';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { Workout } from '@coached/domain/workout';
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';

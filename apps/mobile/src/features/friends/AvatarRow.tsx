@@ -1,4 +1,4 @@
-import type { PublicMember } from '@coached/api/endpoints/friends';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar.tsx';

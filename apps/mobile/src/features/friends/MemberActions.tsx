@@ -1,5 +1,5 @@
-import type { PublicMember } from '@coached/api/endpoints/friends';
 import type { FriendRelation } from '@coached/domain/friendship';
+import type { PublicMember } from '@coached/domain/publicMember';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import type { PublicMember } from '@coached/api/endpoints/friends';
+import type { PublicMember } from '@coached/domain/publicMember';
 import Ban from 'lucide-react-native/icons/ban';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';

@@ -1,6 +1,7 @@
-import type { MemberMatch, PublicMember, RelatedMember } from '@coached/api/endpoints/friends';
+import type { MemberMatch, RelatedMember } from '@coached/api/endpoints/friends';
 import { joinDetails } from '@coached/domain/formatWorkout';
 import { formatLastTrained } from '@coached/domain/friendship';
+import type { PublicMember } from '@coached/domain/publicMember';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { deviceTimeAtom } from '../../account/timeAtoms.ts';

@@ -3,13 +3,12 @@ import { listFriendChallengesEndpoint } from '@coached/api/endpoints/friendChall
 import {
   addFriendEndpoint,
   listFriendshipsEndpoint,
-  publicMemberSchema,
   removeFriendEndpoint,
-  type PublicMember,
   type RelatedMember,
 } from '@coached/api/endpoints/friends';
 import { getLeaderboardEndpoint } from '@coached/api/endpoints/leaderboard';
 import type { FriendRelation } from '@coached/domain/friendship';
+import { publicMemberSchema, type PublicMember } from '@coached/domain/publicMember';
 import type { Account } from '../../account/account.ts';
 import { getQueryKey, invalidateEndpoints } from '../../sync/apiQueries.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';

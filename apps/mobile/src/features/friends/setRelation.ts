@@ -1,5 +1,6 @@
-import type { PublicMember, RelatedMember } from '@coached/api/endpoints/friends';
+import type { RelatedMember } from '@coached/api/endpoints/friends';
 import type { FriendRelation } from '@coached/domain/friendship';
+import type { PublicMember } from '@coached/domain/publicMember';
 
 /** Returns a copy of `members` in which `member` has `relation`. A null `relation` removes `member`. */
 export function setRelation(

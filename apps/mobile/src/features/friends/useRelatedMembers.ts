@@ -1,8 +1,5 @@
-import {
-  listFriendshipsEndpoint,
-  type PublicMember,
-  type RelatedMember,
-} from '@coached/api/endpoints/friends';
+import { listFriendshipsEndpoint, type RelatedMember } from '@coached/api/endpoints/friends';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import orderBy from 'lodash/orderBy';

@@ -1,10 +1,15 @@
 import { deleteLog, editLog } from '@coached/server/test/logFixtures';
 import { screen } from '@testing-library/react-native';
-import { enterText, pickDateTime, pressButton, waitUntilSynced } from '../../../test/actions.ts';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  returnToForeground,
+  waitUntilSynced,
+} from '../../../test/actions.ts';
 import {
   deleteLogRow,
   launchInHistory,
-  reopenApp,
   saveActivity,
   saveAndSync,
 } from '../../../test/progressActions.ts';
@@ -116,7 +121,7 @@ describe('a second phone', () => {
   }
 
   test('receives additions, edits and deletions', async () => {
-    await reopenApp(await changeLogsAfterFirstSync());
+    await returnToForeground(await changeLogsAfterFirstSync());
 
     expect(await screen.findByText('Swim')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Run.*45 min/ })).toBeOnTheScreen();
@@ -127,7 +132,7 @@ describe('a second phone', () => {
     const phone = await changeLogsAfterFirstSync();
     const revisions = recordDownloadedRevisions(phone);
 
-    await reopenApp(phone);
+    await returnToForeground(phone);
 
     await screen.findByText('Swim');
     expect(revisions).toMatchObject([

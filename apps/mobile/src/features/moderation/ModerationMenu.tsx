@@ -1,5 +1,5 @@
-import type { Author } from '@coached/domain/feed/post';
 import type { ReportTarget } from '@coached/domain/feed/report';
+import type { PublicMember } from '@coached/domain/publicMember';
 import { useSetAtom } from 'jotai';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -18,7 +18,7 @@ import { ReportForm } from './ReportForm.tsx';
 type Step = 'options' | 'report' | 'block';
 
 type ModerationMenuProps = ReportTarget & {
-  author: Author;
+  author: PublicMember;
   onReport?: () => void;
   onBlock?: () => void;
 };

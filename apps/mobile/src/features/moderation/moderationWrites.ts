@@ -4,8 +4,8 @@ import {
   reportContentEndpoint,
   unblockMemberEndpoint,
 } from '@coached/api/endpoints/moderation';
-import { authorSchema, type Author } from '@coached/domain/feed/post';
 import { reportInputSchema } from '@coached/domain/feed/report';
+import { publicMemberSchema, type PublicMember } from '@coached/domain/publicMember';
 import { getQueryKey } from '../../sync/apiQueries.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';
 import { defineFeedWrite, ignoreMissingTarget } from '../feed/defineFeedWrite.ts';
@@ -31,7 +31,7 @@ export const reportContentWrite = defineFeedWrite({
 
 export const blockMemberWrite = defineFeedWrite({
   kind: 'block_member',
-  inputSchema: authorSchema,
+  inputSchema: publicMemberSchema,
   describe: ({ displayName }) => `Block ${displayName}`,
   getChange: ({ userId }) => ({ type: 'remove_author', userId }),
   async send(account, { userId }) {
@@ -43,12 +43,14 @@ export const blockMemberWrite = defineFeedWrite({
 
 export const unblockMemberWrite = defineWrite({
   kind: 'unblock_member',
-  inputSchema: authorSchema,
+  inputSchema: publicMemberSchema,
   describe: ({ displayName }) => `Unblock ${displayName}`,
   async send(account, { userId }) {
     await account.apiClient.call(unblockMemberEndpoint, { params: { userId } });
-    await updateCachedPages<Author>(account, getQueryKey(listBlockedMembersEndpoint), (members) =>
-      members.filter((member) => member.userId !== userId),
+    await updateCachedPages<PublicMember>(
+      account,
+      getQueryKey(listBlockedMembersEndpoint),
+      (members) => members.filter((member) => member.userId !== userId),
     );
     void account.queryClient.invalidateQueries();
   },

@@ -1,19 +1,19 @@
 import { listBlockedMembersEndpoint } from '@coached/api/endpoints/moderation';
-import type { Author } from '@coached/domain/feed/post';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { usePagedApiQuery } from '../../sync/apiQueries.ts';
 import { isEntryOf, isPendingEntry, writeQueueAtom } from '../../sync/writeQueue.ts';
 import { blockMemberWrite, unblockMemberWrite } from './moderationWrites.ts';
 
-function removeMember(members: Author[], { userId }: Author): Author[] {
+function removeMember(members: PublicMember[], { userId }: PublicMember): PublicMember[] {
   return members.filter((member) => member.userId !== userId);
 }
 
 /** `members` is the server's list with the queued writes applied. */
 export function useBlockedMembers(): {
-  members: Author[];
-  query: UseInfiniteQueryResult<Author[]>;
+  members: PublicMember[];
+  query: UseInfiniteQueryResult<PublicMember[]>;
 } {
   const query = usePagedApiQuery(listBlockedMembersEndpoint, { query: {} });
   const entries = useAtomValue(writeQueueAtom).filter(isPendingEntry);

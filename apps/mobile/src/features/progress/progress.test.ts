@@ -1,11 +1,10 @@
 import { saveLogsOn } from '@coached/server/test/logFixtures';
 import { screen } from '@testing-library/react-native';
-import { launchAs, openTab, pressButton } from '../../../test/actions.ts';
+import { launchAs, openTab, pressButton, returnToForeground } from '../../../test/actions.ts';
 import {
   deleteLogRow,
   launchWithTimeRecord,
   logFinishTime,
-  reopenApp,
 } from '../../../test/progressActions.ts';
 import { server } from '../../../test/server.ts';
 
@@ -77,7 +76,7 @@ describe('records', () => {
   async function deleteMistakenTime() {
     const { phone, member, workout } = await launchWithTimeRecord(600);
     await member.saveLog({ workoutId: workout.id, startedAt: '2027-01-08T12:00:00Z', timeSec: 54 });
-    await reopenApp(phone);
+    await returnToForeground(phone);
     await openTab('Progress');
     await deleteLogRow(/Fast Three.*0:54/);
   }
@@ -104,7 +103,7 @@ describe('records', () => {
       startedAt: '2027-01-08T12:00:00Z',
       timeSec: 600,
     });
-    await reopenApp(phone);
+    await returnToForeground(phone);
 
     await pressButton(/Coach’s pick/);
 

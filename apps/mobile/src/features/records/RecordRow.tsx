@@ -1,4 +1,5 @@
 import { joinDetails } from '@coached/domain/formatWorkout';
+import { formatShortDate } from '@coached/domain/localDate';
 import type { PersonalRecord } from '@coached/domain/progress/calculateRecords';
 import { METRIC_LABELS } from '@coached/domain/progress/formatRecord';
 import { useAtomValue } from 'jotai';
@@ -6,7 +7,6 @@ import type { ReactElement } from 'react';
 import { todayAtom } from '../../account/timeAtoms.ts';
 import { useNavigation } from '../../navigation/useNavigation.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
-import { formatLogDate } from '../logs/formatLog.ts';
 import { RecordSummary } from './RecordSummary.tsx';
 
 /** A tap opens the log that set `record`. */
@@ -18,7 +18,7 @@ export function RecordRow({ record }: { record: PersonalRecord }): ReactElement 
     <Touchable onPress={() => pushRoute({ name: 'log', clientId })}>
       <RecordSummary
         record={record}
-        caption={joinDetails([METRIC_LABELS[record.metric], formatLogDate(localDate, today)])}
+        caption={joinDetails([METRIC_LABELS[record.metric], formatShortDate(localDate, today)])}
       />
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import { joinDetails } from '@coached/domain/formatWorkout';
+import { formatShortDate } from '@coached/domain/localDate';
 import { formatScore } from '@coached/domain/score';
 import type { Workout } from '@coached/domain/workout';
 import type { WorkoutLog } from '@coached/domain/workoutLog';
@@ -10,7 +11,7 @@ import { AppText } from '../../ui/AppText.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Row } from '../../ui/layout.tsx';
 import type { ColorName } from '../../ui/tokens.ts';
-import { formatLogDate, formatLogDuration, formatScaling } from '../logs/formatLog.ts';
+import { formatLogDuration, formatScaling } from '../logs/formatLog.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
 import { currentRecordsAtom } from './recordAtoms.ts';
 
@@ -29,7 +30,7 @@ function ResultTile({ label, log, color }: ResultTileProps): ReactElement {
         {formatScore(log) ?? formatLogDuration(log.durationSec)}
       </AppText>
       <AppText variant="caption">
-        {joinDetails([formatLogDate(log.localDate, today), formatScaling(log)])}
+        {joinDetails([formatShortDate(log.localDate, today), formatScaling(log)])}
       </AppText>
     </Card>
   );

@@ -1,4 +1,5 @@
-import type { Author, Post, PostComment, ReactionCount } from '@coached/domain/feed/post';
+import type { Post, PostComment, ReactionCount } from '@coached/domain/feed/post';
+import type { PublicMember } from '@coached/domain/publicMember';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/tables.ts';
@@ -11,7 +12,7 @@ import {
 
 type PostRow = Post & CreationKey;
 
-function selectAuthor(userIdColumn: string): RawBuilder<Author> {
+function selectAuthor(userIdColumn: string): RawBuilder<PublicMember> {
   return sql`(
     select json_build_object('userId', id, 'displayName', display_name, 'avatarUrl', avatar_url)
     from users where id = ${sql.ref(userIdColumn)}

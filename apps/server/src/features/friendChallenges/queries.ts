@@ -1,10 +1,10 @@
 import type { FriendChallenge } from '@coached/api/endpoints/friendChallenges';
-import type { PublicMember } from '@coached/api/endpoints/friends';
 import {
   FRIEND_CHALLENGE_HOUR_COUNT,
   OPEN_STATUSES,
   type FriendChallengeAnswer,
 } from '@coached/domain/friendChallenge';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { Workout } from '@coached/domain/workout';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';

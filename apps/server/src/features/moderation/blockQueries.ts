@@ -1,4 +1,4 @@
-import type { Author } from '@coached/domain/feed/post';
+import type { PublicMember } from '@coached/domain/publicMember';
 import type { Database } from '../../database/database.ts';
 import { selectPage, type CreationKey } from '../../http/pagination.ts';
 
@@ -24,7 +24,7 @@ export function listBlockedMembers(
   database: Database,
   blockerId: string,
   afterKey: CreationKey | null,
-): Promise<(Author & CreationKey)[]> {
+): Promise<(PublicMember & CreationKey)[]> {
   const members = database
     .selectFrom('userBlocks')
     .innerJoin('users', 'users.id', 'blockedId')
