@@ -1,9 +1,9 @@
 import { builtInMovements } from '@coached/content/builtInMovements';
 import { libraryWorkouts } from '@coached/content/libraryWorkouts';
+import { buildKeywords } from '@coached/domain/buildKeywords';
 import { indexMovements } from '@coached/domain/movement';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { buildKeywords } from '../workouts/buildKeywords.ts';
 import { toWorkoutRow } from '../workouts/workoutRow.ts';
 
 /** Returns the assignments that make an upsert overwrite every column of `rows`. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildKeywords } from '@coached/domain/buildKeywords';
 import { estimateWorkoutMinutes } from '@coached/domain/estimateWorkoutSeconds';
 import { hasSameMainPart } from '@coached/domain/hasSameMainPart';
 import { indexMovements, type MovementById } from '@coached/domain/movement';
@@ -6,7 +7,6 @@ import { listAllBlocks, type Workout, type WorkoutContent } from '@coached/domai
 import type { Database } from '../../../database/database.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import { listMovementsByIds } from '../../movements/queries.ts';
-import { buildKeywords } from '../../workouts/buildKeywords.ts';
 import { toWorkoutRow } from '../../workouts/workoutRow.ts';
 import { lockCoachWorkouts } from './lockCoachWorkouts.ts';
 import {

@@ -1,11 +1,6 @@
-import type { MovementById } from '@coached/domain/movement';
-import {
-  FOCUS_LABELS,
-  FORMAT_LABELS,
-  LEVEL_LABELS,
-  SETUP_LABELS,
-} from '@coached/domain/trainingOptions';
-import type { Workout } from '@coached/domain/workout';
+import type { MovementById } from './movement.ts';
+import { FOCUS_LABELS, FORMAT_LABELS, LEVEL_LABELS, SETUP_LABELS } from './trainingOptions.ts';
+import type { Workout } from './workout.ts';
 
 /** Returns the words besides the title by which a search finds `workout`. */
 export function buildKeywords(workout: Workout, movementById: MovementById): string {
