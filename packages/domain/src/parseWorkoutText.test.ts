@@ -18,6 +18,9 @@ test.each([
   ['Cindy - AMRAP 5', 'Cindy'],
   ['Ladder of Doom\nAMRAP 5', 'Ladder of Doom'],
   ['Burpees\nAMRAP 5', 'Burpees'],
+  ['Death by Burpees\nAMRAP 5', 'Death by Burpees'],
+  ['Squat Therapy\nAMRAP 5', 'Squat Therapy'],
+  ['# Hill Sprints\nAMRAP 5', 'Hill Sprints'],
   ['Title: 12 Days\nAMRAP 5', '12 Days'],
 ])('reads the title of %j', (heading, title) => {
   expect(parseWorkoutText({ movements, text: `${heading}\n10 burpees` })).toMatchObject({
@@ -32,6 +35,9 @@ test.each([
   'Aim for 5 rounds.',
   'Burpees and thrusters should be unbroken',
   'Rest as needed',
+  'Break the burpees into small sets.',
+  'You can use a band for pull-ups.',
+  'Go unbroken on thrusters',
   'Scaling:\n5 burpees',
 ])('keeps %j as the description', (description) => {
   expect(
@@ -46,6 +52,13 @@ test.each([
 test.each([
   ['Brupees\nTabata\nPlank', 1],
   ['Sled push\nPlank\nTabata', 1],
+  ['Sled push\nAMRAP 5\n10 burpees', 1],
+  ['Zercher squats\n10 burpees\nFor time', 1],
+  ['Zerchers x 3\nAMRAP 5\n10 burpees', 1],
+  ['AMRAP 5\n10 burpees\nPush the sled across the gym.', 3],
+  ['AMRAP 5\n10 burpees\nDo some zercher squats after that.', 3],
+  ['AMRAP 5\n10 burpees\nNext is a sled push', 3],
+  ['AMRAP 5\n10 burpees\nGo for a jog', 3],
   ['20 m sled push\nAMRAP 5\n10 burpees', 1],
   ['Tabata\nBurpees\nPlnak.', 3],
   ['Tabata\nBurpees\nPlank on your knees', 3],
@@ -87,6 +100,13 @@ test('reads timed movements under warm-up and cool-down headings', () => {
     warmUpBlocks: [{ seconds: 30 }],
     blocks: [{ reps: 10 }],
     coolDownBlocks: [{ seconds: 60 }],
+    errors: [],
+  });
+});
+
+test('reads a double quotation mark beside a hold as seconds', () => {
+  expect(parseWorkoutText({ movements, text: 'For time\n30" plank' })).toMatchObject({
+    blocks: [{ seconds: 30 }],
     errors: [],
   });
 });

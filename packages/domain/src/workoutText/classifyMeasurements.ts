@@ -12,7 +12,7 @@ const IMPLEMENT_PAIR_COUNT = 2;
 /** "Thrusters: 15" counts reps, but "Thrusters: 95" can be a load. */
 const MAX_UNMARKED_REPS = 30;
 
-/** Returns null for a number after the name that has no unit and no telling marker. */
+/** Returns null when the role depends on the other numbers of the movement. */
 function findStatedRole(
   { value, span }: Phrase<Measurement>,
   movement: Movement,
@@ -22,6 +22,9 @@ function findStatedRole(
   const hasTarget = movement.equipment === 'box' || movement.equipment === 'medicine_ball';
   if (unit === 'height' || (unit === 'foot' && hasTarget)) {
     return 'height';
+  }
+  if (unit === 'second_or_inch' && !movement.isTimed) {
+    return null;
   }
   if (unit !== null) {
     return isLoadUnit(unit) ? 'load' : 'quantity';
@@ -37,6 +40,9 @@ function findStatedRole(
 }
 
 function inferRole(measurement: Measurement, movement: Movement, hasQuantity: boolean): Role {
+  if (measurement.unit === 'second_or_inch') {
+    return hasQuantity || movement.equipment === 'box' ? 'height' : 'quantity';
+  }
   const isPair = measurement.amounts.length > 1 && !measurement.isRange;
   if (movement.equipment === 'box' && (hasQuantity || isPair)) {
     return 'height';

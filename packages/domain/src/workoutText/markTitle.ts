@@ -1,5 +1,7 @@
+import type { Movement } from '../movement.ts';
 import { hasQuantity } from '../workout.ts';
-import { resemblesMovement, type MovementIndex } from './movementIndex.ts';
+import { isExerciseName } from './exerciseWords.ts';
+import { findMovement, resemblesMovement, type MovementIndex } from './movementIndex.ts';
 import type { Entry } from './readEntry.ts';
 import { createReading, hasContent, type LineReading } from './readLine.ts';
 import { scanDetails } from './scanDetails.ts';
@@ -10,6 +12,9 @@ import { tokenizeSpan } from './tokenize.ts';
 const MAX_PROSE_TITLE_WORD_COUNT = 5;
 const DIGIT_PATTERN = /\d/;
 const TITLE_WORD_PATTERN = /day\b|\b(?:week|session|workout|wod)\b/i;
+/** A Markdown heading or an opening quotation mark. */
+const TITLE_MARKUP_PATTERN = /^\s*[#"“]/;
+const QUANTITY_MARKERS: (string | null)[] = ['@', 'x'];
 
 /** True for "20 m sled push" and "10 zerchers", false for "Filthy 50" and "8/1/2027". */
 function hasMovementDetails({ span, name }: Entry): boolean {
@@ -17,7 +22,9 @@ function hasMovementDetails({ span, name }: Entry): boolean {
   return scanDetails(tokenizeSpan(span)).details.some(
     (detail) =>
       detail.value.kind === 'measurement' &&
-      (detail.value.unit !== null || detail.value.marker === '@' || detail.span.start < nameStart),
+      (detail.value.unit !== null ||
+        QUANTITY_MARKERS.includes(detail.value.marker) ||
+        detail.span.start < nameStart),
   );
 }
 
@@ -29,6 +36,10 @@ function matchesNextEntry(entry: Entry, nextReading: LineReading | undefined): b
   }
   const text = getSpanText(entry.span);
   return !TITLE_WORD_PATTERN.test(text) && DIGIT_PATTERN.test(text) === hasQuantity(nextBlock);
+}
+
+function isMarkedAsTitle({ span }: Entry): boolean {
+  return TITLE_MARKUP_PATTERN.test(span.line.text) || TITLE_WORD_PATTERN.test(span.line.text);
 }
 
 function canBeTitle(
@@ -43,14 +54,22 @@ function canBeTitle(
     laterReadings.flatMap((reading) => reading.entries).map((entry) => entry.movement),
   );
   const isAboveSettings = nextReading !== undefined && nextReading.settings.length > 0;
+  // "Deadlift" can head a workout of deadlifts, and "Morning Run" one with a run.
+  const isSubject = (movement: Movement | null): boolean =>
+    movement !== null && isAboveSettings && laterMovements.has(movement);
   const isTitlePart = (entry: Entry): boolean => {
     if (hasMovementDetails(entry) || matchesNextEntry(entry, nextReading)) {
       return false;
     }
-    // "Deadlift" can head a workout of deadlifts.
-    return entry.movement
-      ? isAboveSettings && laterMovements.has(entry.movement)
-      : !resemblesMovement(index, entry.name);
+    if (entry.movement) {
+      return isSubject(entry.movement);
+    }
+    const { name } = entry;
+    const readsAsTitle =
+      !isExerciseName(name) ||
+      isMarkedAsTitle(entry) ||
+      isSubject(findMovement(index, name.slice(-1)));
+    return readsAsTitle && !resemblesMovement(index, name);
   };
   return entries.length > 0 && entries.every(isTitlePart);
 }

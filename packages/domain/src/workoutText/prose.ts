@@ -1,3 +1,4 @@
+import { introducesExercise } from './exerciseWords.ts';
 import { resemblesMovement, type MovementIndex } from './movementIndex.ts';
 import { listNameTokens, separateRemarks } from './splitSegments.ts';
 import { isWord, type Token } from './tokenize.ts';
@@ -7,6 +8,8 @@ const ADVICE_OPENERS = new Set(
   maintain modify move no pace partition pick post record reduce remember scale score share stay sub
   substitute take this try use wear`.split(/\s+/),
 );
+/** These can open advice as well as a movement, as in "Go for a 400 m jog". */
+const AMBIGUOUS_OPENERS = new Set(['finally', 'first', 'go', 'last', 'move', 'next', 'take']);
 const FINITE_VERBS = new Set(['are', 'is', 'must', 'should', 'will']);
 /** These mark a sentence unless it starts with a movement, as "Push-ups on your knees" does. */
 const SENTENCE_WORDS = new Set(['if', 'it', 'its', 'luck', 'needed', 'we', 'you', 'your', 'youre']);
@@ -42,6 +45,9 @@ export function isProse(index: MovementIndex, clause: readonly Token[]): boolean
   }
   const { body } = separateRemarks(clause);
   const words = body.length > 0 ? body : tokens;
+  if (AMBIGUOUS_OPENERS.has(firstToken.text) && introducesExercise(words)) {
+    return false;
+  }
   if (words.some((token) => FINITE_VERBS.has(token.text))) {
     return true;
   }
@@ -54,5 +60,9 @@ export function isProse(index: MovementIndex, clause: readonly Token[]): boolean
     words.every(isWord) &&
     SENTENCE_END_PATTERN.test(text.charAt(content.end - start));
   const hasSentenceWord = words.some((token) => SENTENCE_WORDS.has(token.text));
-  return (isFullSentence || hasSentenceWord) && !startsWithMovement(index, words);
+  return (
+    (isFullSentence || hasSentenceWord) &&
+    !introducesExercise(words) &&
+    !startsWithMovement(index, words)
+  );
 }

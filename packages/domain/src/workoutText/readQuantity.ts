@@ -14,6 +14,7 @@ type Conversion = {
 const REP_CONVERSION: Conversion = { field: 'reps', factor: 1, label: 'reps' };
 const CONVERSION_BY_UNIT: Partial<Record<Unit, Conversion>> = {
   second: { field: 'seconds', factor: 1, label: 's' },
+  second_or_inch: { field: 'seconds', factor: 1, label: 's' },
   minute: { field: 'seconds', factor: 60, label: 'min' },
   meter: { field: 'distanceMeters', factor: 1, label: 'meters' },
   kilometer: { field: 'distanceMeters', factor: 1000, label: 'km' },
@@ -26,6 +27,8 @@ const CONVERSION_BY_UNIT: Partial<Record<Unit, Conversion>> = {
 /** "2m" and "2'" can be minutes as well as meters and feet. */
 const MINUTE_OR_DISTANCE_PATTERN = /[\d\s][m'’′]$/i;
 const MAX_AMBIGUOUS_MINUTES = 5;
+/** In `6" burpees`, the number can be the height of a target as well as a time. */
+const MAX_AMBIGUOUS_INCHES = 12;
 
 function rejectQuantity(span: Span, message: string, fixes: TextFix[]): BlockPart {
   return { errors: [createError('ambiguous_quantity', span, message, fixes)] };
@@ -80,6 +83,10 @@ export function readQuantity(
   if (amount <= MAX_AMBIGUOUS_MINUTES && MINUTE_OR_DISTANCE_PATTERN.test(getSpanText(span))) {
     const fixes = ['min', label].map((unit) => createFix(span, `${amount} ${unit}`));
     return rejectQuantity(span, 'Is this a time or a distance?', fixes);
+  }
+  if (amount <= MAX_AMBIGUOUS_INCHES && value.unit === 'second_or_inch') {
+    const fixes = ['s', 'in'].map((unit) => createFix(span, `${amount} ${unit}`));
+    return rejectQuantity(span, 'Is this a time or a height?', fixes);
   }
 
   return {

@@ -21,7 +21,8 @@ const UNITS = [
   { unit: 'yard', source: 'yards?|yds?' },
   { unit: 'foot', source: "feet(?! elevated)|foot|ft|'" },
   { unit: 'calorie', source: 'calories?|k?cals?' },
-  { unit: 'height', source: 'inch(?:es)?|in|"|cm' },
+  { unit: 'height', source: 'inch(?:es)?|in|cm' },
+  { unit: 'second_or_inch', source: '"' },
 ] as const;
 export type Unit = (typeof UNITS)[number]['unit'];
 

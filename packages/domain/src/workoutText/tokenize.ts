@@ -5,6 +5,7 @@ export type Token = Span & { text: string };
 
 const TOKEN_PATTERNS = {
   clock: /\d{1,3}:\d\d(?!\d)|(?<![\p{L}\d)]):\d\d(?!\d)/u,
+  clockWithUnitMarks: /\d{1,3}['’′][0-5]\d(?:''|["”″])/u,
   mileFraction: /(?:1\/[24]|3\/4)(?=[ -]?mi(?:le)?\b)/u,
   // The lookarounds leave the commas of "21,15,9" as separators.
   numberWithComma: /(?<!\d,)\d{1,3},\d{1,3}(?!,?\d)/u,
@@ -61,6 +62,9 @@ const COUNTED_NOUN_PATTERN = /^(?:rounds?|sets?|min|minutes?|miles?|times)$/;
 function canonicalizeSpelling(spelling: string, nextSpelling: string): string {
   if (NUMBER_WORDS.includes(spelling) && COUNTED_NOUN_PATTERN.test(nextSpelling)) {
     return String(NUMBER_WORDS.indexOf(spelling) + 1);
+  }
+  if (TOKEN_PATTERNS.clockWithUnitMarks.test(spelling)) {
+    return spelling.split(/\D+/, 2).join(':');
   }
   return (
     CANONICAL_TEXT_BY_SPELLING.get(spelling) ??
