@@ -148,3 +148,9 @@ test.each([
     improvementText,
   ]);
 });
+
+test('treats 12 kg that was saved again as 26.46 lb as a tie', () => {
+  const logs = buildLogs(buildLoad(12), buildLoad(12.002));
+
+  expect(calculateRecords(logs)).toMatchObject([{ value: 12 }]);
+});

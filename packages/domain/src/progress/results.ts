@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { isScoredByTime } from '../score.ts';
 import type { Load, WorkoutLog } from '../workoutLog.ts';
 
+/** Showing a load in the other unit and saving it again changes it by up to 0.005 kg. */
+const LOAD_TOLERANCE_KG = 0.01;
+
 /** A performance that can be a personal record. */
 export const resultSchema = z.object({
   metric: z.enum(['max_load', 'best_time', 'max_rounds']),
@@ -35,12 +38,16 @@ export function isBetterResult(result: Result, bestResult: Result | undefined): 
   if (!bestResult) {
     return true;
   }
-  if (result.value === bestResult.value) {
-    return result.extraReps > bestResult.extraReps;
+  switch (result.metric) {
+    case 'max_load':
+      return result.value > bestResult.value + LOAD_TOLERANCE_KG;
+    case 'best_time':
+      return result.value < bestResult.value;
+    case 'max_rounds':
+      return result.value === bestResult.value
+        ? result.extraReps > bestResult.extraReps
+        : result.value > bestResult.value;
   }
-  return result.metric === 'best_time'
-    ? result.value < bestResult.value
-    : result.value > bestResult.value;
 }
 
 /** Returns the best of `results` for each result key. */
