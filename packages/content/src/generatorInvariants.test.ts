@@ -8,6 +8,7 @@ import { describe, expect, test } from 'vitest';
 import { GENERATOR_INPUTS } from '../test/generatorInputs.ts';
 import {
   hasAllowedEmomWork,
+  hasAllowedSetCount,
   hasAllowedSetReps,
   hasAllowedTotalReps,
   LEVEL_TABLE,
@@ -15,6 +16,7 @@ import {
 import {
   getMovement,
   hasDuplicates,
+  hasLowRepMovement,
   isEligible,
   isWithinTenPercent,
   movementById,
@@ -142,6 +144,28 @@ describe.each([
 
   test('the work of an EMOM interval is within the limit of the level', () => {
     expectRule(hasAllowedEmomWork, { format: 'emom' });
+  });
+
+  test.each([
+    { format: 'emom' },
+    { format: 'circuit', focus: 'upper' },
+    { format: 'circuit', focus: 'lower' },
+    { format: 'circuit', focus: 'core' },
+  ])('the set count of %o is within the limit of the level', (fields) => {
+    expectRule(hasAllowedSetCount, fields);
+  });
+
+  test('a circuit has no movement that needs a rep count', () => {
+    expectRule((session) => !hasLowRepMovement(session), { format: 'circuit' });
+  });
+
+  test.each(['amrap', 'for_time'])('at most half of a %s round is in seconds', (format) => {
+    expectRule(
+      ({ blocks }) => blocks.filter(({ seconds }) => seconds).length <= blocks.length / 2,
+      {
+        format,
+      },
+    );
   });
 
   test('a circuit has the work and rest of the level', () => {

@@ -3,7 +3,7 @@ import { estimateWorkoutSeconds } from '@coached/domain/estimateWorkoutSeconds';
 import { listAllBlocks, workoutContentSchema } from '@coached/domain/workout';
 import { expect, test } from 'vitest';
 import { AVOID_LISTS, SETUP_LEVEL_PAIRS } from '../test/generatorInputs.ts';
-import { hasAllowedSetReps } from '../test/levelTable.ts';
+import { hasAllowedSetReps, hasAllowedTotalReps } from '../test/levelTable.ts';
 import {
   getMovement,
   hasDuplicates,
@@ -61,6 +61,10 @@ test('a workout adapted to a lower level has the reps per set of that level', ()
   const lowered = adaptations.filter(({ original, workout }) => original.level !== workout.level);
 
   expect(listViolations(({ workout }) => hasAllowedSetReps(workout), lowered)).toEqual([]);
+});
+
+test('no adapted workout exceeds the total reps of its level', () => {
+  expect(listViolations(({ workout }) => hasAllowedTotalReps(workout))).toEqual([]);
 });
 
 test('at least 90% keep every pattern and stay within 10% of the time', () => {

@@ -1,7 +1,14 @@
+import { findPosterMovement } from '@coached/domain/findPosterMovement';
 import { listAllBlocks, workoutContentSchema, workoutSchema } from '@coached/domain/workout';
 import { expect, test } from 'vitest';
 import { hasAllowedEmomWork, hasAllowedSetReps, hasAllowedTotalReps } from '../test/levelTable.ts';
-import { getMovement, hasDuplicates, isEligible } from '../test/workoutMovements.ts';
+import {
+  getMovement,
+  hasDuplicates,
+  hasLowRepMovement,
+  isEligible,
+  movementById,
+} from '../test/workoutMovements.ts';
 import { defineWorkout } from './library/defineWorkout.ts';
 import { writtenWorkouts } from './library/writtenWorkouts.ts';
 import { libraryWorkouts } from './libraryWorkouts.ts';
@@ -83,4 +90,26 @@ test('every EMOM minute leaves the rest that the level needs', () => {
   const emoms = libraryWorkouts.filter(({ formatParams }) => formatParams.intervalSec === 60);
 
   expect(listViolations(hasAllowedEmomWork, emoms)).toEqual([]);
+});
+
+test('no circuit has a movement that needs a rep count', () => {
+  const circuits = libraryWorkouts.filter(({ format }) => format === 'circuit');
+
+  expect(listViolations((workout) => !hasLowRepMovement(workout), circuits)).toEqual([]);
+});
+
+test('no three consecutive posters show the same pattern', () => {
+  const patterns = libraryWorkouts.map(
+    (workout) => findPosterMovement(workout, movementById).pattern,
+  );
+
+  expect(patterns.join(' ')).not.toMatch(/\b(\w+) \1 \1\b/);
+});
+
+test('the first 20 workouts have 20 different posters', () => {
+  const posterMovements = libraryWorkouts
+    .slice(0, 20)
+    .map((workout) => findPosterMovement(workout, movementById));
+
+  expect(new Set(posterMovements).size).toBe(20);
 });

@@ -9,6 +9,8 @@ export const LEVEL_TABLE = {
   advanced: { minReps: 6, maxReps: 21, workSec: 45, emomSec: 45, totalReps: 150, fatigue: 1.15 },
 };
 
+const MAX_SET_COUNT_BY_LEVEL = { beginner: 30, intermediate: 40, advanced: 40 };
+
 function calculateWorkSec(block: Block, { level }: Workout) {
   const { reps = 0, seconds = 0, distanceMeters = 0, calorieCount = 0 } = block;
   const { secondsPerRep, secondsPerMeter, secondsPerCalorie } = getMovement(block);
@@ -59,4 +61,9 @@ export function hasAllowedTotalReps(workout: Workout) {
 export function hasAllowedEmomWork(workout: Workout) {
   const { emomSec } = LEVEL_TABLE[workout.level];
   return workout.blocks.every((block) => calculateWorkSec(block, workout) <= emomSec);
+}
+
+export function hasAllowedSetCount(workout: Workout) {
+  const workingBlocks = workout.blocks.filter((block) => getMovement(block).pattern !== 'mobility');
+  return countSets(workout) * workingBlocks.length <= MAX_SET_COUNT_BY_LEVEL[workout.level];
 }

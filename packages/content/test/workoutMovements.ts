@@ -32,3 +32,13 @@ export function listAvoidedNames(workout: Workout, avoidTags: AvoidTag[]) {
     .filter((movement) => movement.avoidTags.some((tag) => avoidTags.includes(tag)))
     .map(({ name }) => name);
 }
+
+export function hasLowRepMovement({ blocks }: Workout) {
+  return blocks
+    .map(getMovement)
+    .some(
+      ({ name, equipment }) =>
+        equipment === 'barbell' ||
+        /handstand|wall walk|pistol|pull-up|chin-up|toes-to-bar|get-up|tuck jump/i.test(name),
+    );
+}

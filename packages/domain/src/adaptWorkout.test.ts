@@ -95,6 +95,16 @@ describe('substitution', () => {
     expect(workout.blocks).toEqual([{ movementId: sumoSquat.id, reps: 5 }]);
   });
 
+  test('keeps a total above the limit that the author chose for the same level', () => {
+    const blocks = [{ movementId: backSquat.id, reps: 20 }];
+    const content = { format: 'for_time', formatParams: { rounds: 10 }, blocks };
+
+    expect(adaptContent(content, { setup: 'home' }).workout).toMatchObject({
+      formatParams: { rounds: 10 },
+      blocks: [{ reps: 20 }],
+    });
+  });
+
   test('applies the avoid list to the warm-up', () => {
     const content = {
       warmUpBlocks: [{ movementId: airSquat.id, seconds: 45 }],
@@ -194,6 +204,21 @@ describe('for a lower level', () => {
 
     expect(workout).toMatchObject({ formatParams: { rounds: 3 }, blocks: [{ reps: 12 }] });
   });
+
+  test.each([
+    ['amrap', { capSec: 1200 }, { capSec: 300 }],
+    ['emom', { intervalSec: 60, rounds: 30 }, { intervalSec: 60, rounds: 12 }],
+  ])(
+    'shortens an %s whose total reps exceed the limit, with a warning',
+    (format, formatParams, expected) => {
+      const blocks = [{ movementId: airSquat.id, reps: 5 }];
+
+      expect(adaptContent({ level: 'advanced', format, formatParams, blocks })).toMatchObject({
+        workout: { formatParams: expected },
+        warnings: [{ code: 'duration_changed' }],
+      });
+    },
+  );
 
   test('warns when the limits of the level cannot fill the time', () => {
     const blocks = [{ movementId: airSquat.id, reps: 500 }];

@@ -6,6 +6,7 @@ import { prescribeBlock, suitsFormat } from './generator/prescribeBlock.ts';
 import { createRandom, shuffleByWeight } from './generator/random.ts';
 import {
   findMissingPatterns,
+  hasMeaningfulScore,
   isVolumeWithinLevel,
   usesEnoughEquipment,
 } from './generator/sessionRules.ts';
@@ -112,6 +113,7 @@ export function swapMovement(input: SwapMovementInput): Workout | null {
   const workSec = estimateWorkSeconds(originalBlock, original, workout.level);
   const isValid = (variant: Workout): boolean =>
     estimateWorkoutMinutes({ movementById, workout: variant }) === workout.estMinutes &&
+    hasMeaningfulScore(variant) &&
     isVolumeWithinLevel(variant, movementById);
 
   for (const substitute of listCandidates(input, original, movementById)) {

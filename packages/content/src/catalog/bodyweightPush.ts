@@ -145,6 +145,7 @@ export const bodyweightPush = defineMovements('none', {
       variantGroupId: 'scapular_push_up',
       focusTags: ['upper', 'full_body'],
       avoidTags: [],
+      sections: ['warm_up', 'main'],
       secondsPerRep: 2,
       cues: [
         'Hold a plank on your forearms.',

@@ -196,7 +196,7 @@ export const dumbbellUpperBody = defineMovements('dumbbell', {
       aliases: ['Pullover', 'DB Pullover'],
       level: 'intermediate',
       variantGroupId: 'pullover',
-      focusTags: ['upper', 'full_body'],
+      focusTags: ['upper'],
       avoidTags: ['overhead'],
       secondsPerRep: 3,
       cues: [

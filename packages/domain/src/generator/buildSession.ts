@@ -82,6 +82,7 @@ export function buildSession(
   const mainPart = planMainPart({
     movements: mainMovements,
     format,
+    focus,
     level,
     goal,
     targetSec,

@@ -90,7 +90,8 @@ function convertQuantity(block: Block, { original, substitute, mainPart }: Conve
   );
   const unit = getQuantityUnit(substitute);
   const secondsPerUnit = estimateWorkSeconds({ ...emptyBlock, [unit]: 1 }, substitute, level);
-  return { ...emptyBlock, [unit]: roundAmount(workSec / secondsPerUnit, unit) };
+  const round = format === 'emom' ? Math.floor : Math.round;
+  return { ...emptyBlock, [unit]: roundAmount(workSec / secondsPerUnit, unit, round) };
 }
 
 /**

@@ -11,7 +11,8 @@ const PACING_ADVICE: Record<WorkoutFormat, string> = {
 };
 const MOBILITY_ADVICE =
   'Move slowly through the fullest range that feels comfortable, and keep your breathing easy.';
-const LOAD_ADVICE = 'Choose loads that leave you two or three good reps in reserve.';
+const LOAD_ADVICE =
+  'Choose loads that leave you two or three good reps in reserve, and start light.';
 
 /** The text names no movement, so it stays true after a swap. */
 export function describeSession(

@@ -6,7 +6,8 @@ import { findNearest } from './findNearest.ts';
 import { listLadders, type Ladder } from './ladders.ts';
 import { LEVEL_RULES } from './levelRules.ts';
 import { limitBlocks } from './limitBlocks.ts';
-import { isWithinTolerance } from './sessionRules.ts';
+import { limitTotalReps } from './limitTotalReps.ts';
+import { hasAllowedTotalReps, isWithinTolerance } from './sessionRules.ts';
 
 /** These are in order of preference. Extra rounds partition sets that the level does not allow. */
 const ROUND_OFFSETS = [0, -1, 1, -2, 2, 3, 4];
@@ -101,9 +102,11 @@ export function fitMainPart(
   movementById: MovementById,
 ): MainPart {
   const isLowered = mainPart.level !== original.level;
-  const variants = listVariants(mainPart, isLowered).map((variant) =>
-    isLowered ? limitBlocks(variant, movementById) : variant,
-  );
+  // At the author's own level, a total above the limit is deliberate.
+  const isTotalLimited = isLowered || hasAllowedTotalReps(original, movementById);
+  const variants = listVariants(mainPart, isLowered)
+    .map((variant) => (isLowered ? limitBlocks(variant, movementById) : variant))
+    .map((variant) => (isTotalLimited ? limitTotalReps(variant, movementById) : variant));
   const estimateSeconds = (variant: MainPart): number => estimateMainSeconds(variant, movementById);
   const targetSec = estimateSeconds(original);
   return (

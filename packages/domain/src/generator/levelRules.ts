@@ -9,6 +9,8 @@ type LevelRules = {
   maxEmomWorkSec: number;
   /** The most reps of one movement in a session, counting both sides. */
   maxSessionReps: number;
+  /** The most sets in an EMOM, or in a circuit for one body area. Mobility drills do not count. */
+  maxSessionSets: number;
   /** Multiplies the pace of a movement. */
   fatigueFactor: number;
 };
@@ -22,6 +24,7 @@ export const LEVEL_RULES: Record<Level, LevelRules> = {
     circuitRestSec: 30,
     maxEmomWorkSec: 35,
     maxSessionReps: 60,
+    maxSessionSets: 30,
     fatigueFactor: 1.5,
   },
   intermediate: {
@@ -31,6 +34,7 @@ export const LEVEL_RULES: Record<Level, LevelRules> = {
     circuitRestSec: 20,
     maxEmomWorkSec: 40,
     maxSessionReps: 100,
+    maxSessionSets: 40,
     fatigueFactor: 1.3,
   },
   advanced: {
@@ -40,6 +44,7 @@ export const LEVEL_RULES: Record<Level, LevelRules> = {
     circuitRestSec: 15,
     maxEmomWorkSec: 45,
     maxSessionReps: 150,
+    maxSessionSets: 40,
     fatigueFactor: 1.15,
   },
 };

@@ -21,7 +21,7 @@ export function calculateBaseWeight(
   candidates: readonly Movement[],
   profile: SessionProfile,
 ): number {
-  const { focus, goal, level } = profile;
+  const { focus, goal, level, setup } = profile;
   const isPrimaryFocus = movement.focusTags[0] === focus;
   if (goal === 'mobility') {
     return multiplyFactors([
@@ -29,6 +29,7 @@ export function calculateBaseWeight(
       [usesEquipment(movement), 0.02],
       [usesEquipment(movement) && movement.level !== 'beginner', 0.01],
       [movement.level === 'advanced', 0.01],
+      [isFallbackMovement(movement, candidates, profile), 0.1],
     ]);
   }
   return multiplyFactors([
@@ -39,6 +40,8 @@ export function calculateBaseWeight(
     [usesEquipment(movement), 3],
     [movement.setups.every((setup) => setup === 'gym'), 2],
     [isFallbackMovement(movement, candidates, profile), 0.01],
+    // A pull without equipment has almost no resistance.
+    [setup !== 'bodyweight' && movement.pattern === 'pull' && !usesEquipment(movement), 0.05],
     [goal === 'strength' && usesEquipment(movement), 5],
     [goal === 'strength' && movement.equipment === 'barbell', 4],
     [goal === 'strength' && movement.pattern === 'cardio', 0.05],
@@ -53,7 +56,10 @@ export function calculateSequenceWeight(movement: Movement, selected: readonly M
   const previous = selected.at(-1);
   const isEarly = selected.length < 2;
   const isCompound =
-    movement.focusTags.includes('full_body') && !movement.focusTags.includes('core');
+    movement.pattern !== 'mobility' &&
+    movement.focusTags.includes('full_body') &&
+    !movement.focusTags.includes('core') &&
+    !movement.sections.includes('warm_up');
   const sameEquipmentCount = selected.filter(
     ({ equipment }) => equipment === movement.equipment,
   ).length;
@@ -62,7 +68,7 @@ export function calculateSequenceWeight(movement: Movement, selected: readonly M
   );
   return multiplyFactors([
     // Compound lifts come first, while the member is fresh.
-    [isEarly && isCompound, 30],
+    [isEarly && isCompound, 200],
     // Whole-body lifts, such as a clean and a high pull, tire the same muscles.
     [previous?.focusTags[0] === 'full_body' && movement.focusTags[0] === 'full_body', 0.05],
     // Few implements keep the transitions short, but each barbell lift needs its own load.

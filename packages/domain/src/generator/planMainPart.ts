@@ -1,19 +1,20 @@
 import { estimateMainSeconds, TRANSITION_SEC, type MainPart } from '../estimateWorkoutSeconds.ts';
 import { indexMovements, isLoadedMovement, type Movement, type MovementById } from '../movement.ts';
 import { isScoredByTime } from '../score.ts';
-import type { Goal, Level, WorkoutFormat } from '../trainingOptions.ts';
+import type { Focus, Goal, Level, WorkoutFormat } from '../trainingOptions.ts';
 import type { FormatParams } from '../workoutTiming.ts';
 import { findNearest } from './findNearest.ts';
 import { listLadders } from './ladders.ts';
 import { LEVEL_RULES } from './levelRules.ts';
 import { prescribeBlock } from './prescribeBlock.ts';
 import { drawBoolean, type Random } from './random.ts';
-import { isVolumeWithinLevel } from './sessionRules.ts';
+import { hasMeaningfulScore, isVolumeWithinLevel } from './sessionRules.ts';
 
 const CAP_FACTOR = 1.3;
 const AMRAP_MINUTES = [6, 8, 10, 12, 15, 18, 20, 22, 25, 30, 35, 40, 45, 50];
 const FOR_TIME_ROUNDS = [3, 4, 5];
-const EMOM_INTERVALS_SEC = [60, 90, 120];
+/** An EMOM takes the first of these that keeps its sets within the limit. */
+const EMOM_INTERVALS_SEC = [60, 75, 90, 120];
 const MAX_SET_COUNT = 6;
 const MAX_STRENGTH_SET_COUNT = 5;
 const ASCENDING_LADDER_PROBABILITY = 0.25;
@@ -28,6 +29,7 @@ const ENDURANCE_SET_FACTOR = 2;
 type PlanInput = {
   movements: readonly Movement[];
   format: WorkoutFormat;
+  focus: Focus;
   level: Level;
   goal: Goal;
   targetSec: number;
@@ -37,7 +39,21 @@ type PlanInput = {
 /** `workSec` is the target for one set, and `setCount` the number of sets of each movement. */
 type Scheme = { formatParams: FormatParams; workSec: number; setCount: number };
 
-function listSchemes({ movements, format, level, goal, targetSec, random }: PlanInput): Scheme[] {
+/** Returns the most sets of each movement. */
+function calculateMaxSetCount({ movements, format, focus, level, goal }: PlanInput): number {
+  if (format === 'circuit' && (focus === 'full_body' || focus === 'conditioning')) {
+    return MAX_SET_COUNT;
+  }
+  const workingMovementCount = movements.filter(({ pattern }) => pattern !== 'mobility').length;
+  return Math.min(
+    goal === 'strength' ? MAX_STRENGTH_SET_COUNT : MAX_SET_COUNT,
+    Math.floor(LEVEL_RULES[level].maxSessionSets / workingMovementCount),
+  );
+}
+
+function listSchemes(input: PlanInput): Scheme[] {
+  const { movements, format, level, targetSec, random } = input;
+  const maxSetCount = calculateMaxSetCount(input);
   const { maxEmomWorkSec, circuitWorkSec, circuitRestSec } = LEVEL_RULES[level];
   const workSec = maxEmomWorkSec * TYPICAL_WORK_RATIO;
   const secondsPerMovement = targetSec / movements.length;
@@ -51,21 +67,17 @@ function listSchemes({ movements, format, level, goal, targetSec, random }: Plan
         workSec,
         setCount: 1,
       }));
-    case 'emom': {
-      const maxSetCount = goal === 'strength' ? MAX_STRENGTH_SET_COUNT : MAX_SET_COUNT;
-      const intervalSec = EMOM_INTERVALS_SEC.find((seconds) => countSets(seconds) <= maxSetCount);
-      if (intervalSec === undefined) {
-        return [];
-      }
-      const setCount = countSets(intervalSec);
-      const rounds = setCount * movements.length;
-      const endsOnWholeMinute = (rounds * intervalSec) % 60 === 0;
-      return endsOnWholeMinute
-        ? [{ formatParams: { intervalSec, rounds }, workSec, setCount }]
-        : [];
-    }
+    case 'emom':
+      return EMOM_INTERVALS_SEC.map((intervalSec) => ({
+        formatParams: { intervalSec, rounds: countSets(intervalSec) * movements.length },
+        workSec,
+        setCount: countSets(intervalSec),
+      }))
+        .filter(({ setCount }) => setCount <= maxSetCount)
+        .filter(({ formatParams: { intervalSec, rounds } }) => (intervalSec * rounds) % 60 === 0)
+        .slice(0, 1);
     case 'circuit': {
-      const rounds = Math.min(countSets(circuitWorkSec + circuitRestSec), MAX_SET_COUNT);
+      const rounds = Math.min(countSets(circuitWorkSec + circuitRestSec), maxSetCount);
       const formatParams = { rounds, workSec: circuitWorkSec, restSec: circuitRestSec };
       return [{ formatParams, workSec, setCount: rounds }];
     }
@@ -123,7 +135,7 @@ export function applyTimeCap(mainPart: MainPart, movementById: MovementById): Ma
   return { ...mainPart, formatParams: { ...mainPart.formatParams, capSec } };
 }
 
-/** Returns the main part nearest to `targetSec`, or null when it exceeds the volume of the level. */
+/** Returns the main part nearest to `targetSec`, or null when it breaks a session rule. */
 export function planMainPart(input: PlanInput): MainPart | null {
   const movementById = indexMovements(input.movements);
   const mainParts = listSchemes(input)
@@ -132,7 +144,7 @@ export function planMainPart(input: PlanInput): MainPart | null {
   const nearest = findNearest(mainParts, input.targetSec, (mainPart) =>
     estimateMainSeconds(mainPart, movementById),
   );
-  return nearest && isVolumeWithinLevel(nearest, movementById)
+  return nearest && hasMeaningfulScore(nearest) && isVolumeWithinLevel(nearest, movementById)
     ? applyTimeCap(nearest, movementById)
     : null;
 }

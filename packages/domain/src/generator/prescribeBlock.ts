@@ -8,6 +8,8 @@ import { fitsOneSet } from './sessionRules.ts';
 
 /** Faster movements, such as single-unders, are prescribed in seconds: 12 reps would be no set. */
 const MIN_COUNTED_SECONDS_PER_REP = 1.2;
+/** An advanced movement that is slower than this is limited by strength or skill. */
+const MAX_SUSTAINABLE_SECONDS_PER_REP = 2.5;
 
 export const QUANTITY_UNITS = ['reps', 'seconds', 'distanceMeters', 'calorieCount'] as const;
 export type QuantityUnit = (typeof QUANTITY_UNITS)[number];
@@ -48,15 +50,15 @@ function listAllowedSets(movement: Movement, context: SetContext, setCount: numb
   const { minSetReps, maxSetReps, maxSessionReps, circuitWorkSec } = LEVEL_RULES[context.level];
   const maxReps = Math.min(maxSetReps, maxSessionReps / setCount / countSides(movement));
   const unit = getQuantityUnit(movement);
-  return (
-    CUSTOMARY_AMOUNTS[unit]
-      .filter((amount) => unit !== 'reps' || (amount >= minSetReps && amount <= maxReps))
-      // Most lunges alternate legs, so an odd count would train one leg more.
-      .filter((amount) => movement.pattern !== 'lunge' || movement.isPerSide || amount % 2 === 0)
-      .filter((amount) => unit !== 'seconds' || amount <= circuitWorkSec)
-      .map((amount) => ({ ...createBlock(movement), [unit]: amount }))
-      .filter((block) => fitsOneSet(block, movement, context))
-  );
+  // Most lunges and core movements alternate, so an odd count would train one side more.
+  const mayAlternateSides =
+    !movement.isPerSide && (movement.pattern === 'lunge' || movement.pattern === 'core');
+  return CUSTOMARY_AMOUNTS[unit]
+    .filter((amount) => unit !== 'reps' || (amount >= minSetReps && amount <= maxReps))
+    .filter((amount) => unit !== 'reps' || !mayAlternateSides || amount % 2 === 0)
+    .filter((amount) => unit !== 'seconds' || amount <= circuitWorkSec)
+    .map((amount) => ({ ...createBlock(movement), [unit]: amount }))
+    .filter((block) => fitsOneSet(block, movement, context));
 }
 
 /** A tired member can be pinned under a lift that starts from a rack, such as a bench press. */
@@ -66,10 +68,19 @@ function isRackLift({ equipment, pattern, focusTags }: Movement): boolean {
   return equipment === 'barbell' && !startsFromFloor;
 }
 
-/** Ladders contain no holds and circuits no barbell. A rack lift needs the rest of an EMOM. */
+/** Form fails before a work interval ends in barbell lifts, pull-ups, pistols and the like. */
+function needsRepCount({ equipment, pattern, level, secondsPerRep }: Movement): boolean {
+  return (
+    equipment === 'barbell' ||
+    (equipment === 'pull_up_bar' && pattern === 'pull') ||
+    (level === 'advanced' && (secondsPerRep ?? 0) > MAX_SUSTAINABLE_SECONDS_PER_REP)
+  );
+}
+
+/** A circuit counts no reps, a ladder has no holds, and a rack lift needs the rest of an EMOM. */
 export function suitsFormat(movement: Movement, context: SetContext): boolean {
   if (context.format === 'circuit') {
-    return movement.equipment !== 'barbell';
+    return !needsRepCount(movement);
   }
   if (context.format !== 'emom' && isRackLift(movement)) {
     return false;

@@ -66,33 +66,51 @@ export function fitsOneSet(
   return block.reps === undefined || workSec <= MAX_REP_SET_SEC;
 }
 
-/** Returns every set of `block` that a member is expected to start. */
-function listSets(block: Block, mainPart: MainPart, movementById: MovementById): Block[] {
+/** Returns every set that a member is expected to start. An unfinished round counts in full. */
+function listSets(mainPart: MainPart, movementById: MovementById): Block[] {
   const { blocks, level } = mainPart;
-  const repeatBlock = (setCount: number): Block[] =>
-    Array.from({ length: Math.ceil(setCount) }, () => block);
+  const repeatBlocks = (roundCount: number): Block[] =>
+    blocks.flatMap((block) => Array.from({ length: Math.ceil(roundCount) }, () => block));
   const { format, formatParams } = getWorkoutTiming(mainPart);
   switch (format) {
     case 'amrap':
-      return repeatBlock(formatParams.capSec / estimateRoundSeconds(blocks, movementById, level));
+      return repeatBlocks(formatParams.capSec / estimateRoundSeconds(blocks, movementById, level));
     case 'emom':
-      return repeatBlock(formatParams.rounds / blocks.length);
+      return repeatBlocks(formatParams.rounds / blocks.length);
     case 'for_time':
     case 'circuit':
-      return repeatBlock(formatParams.rounds);
+      return repeatBlocks(formatParams.rounds);
     case 'ladder':
-      return listRungReps(formatParams).flatMap((rungReps) => applyRungReps([block], rungReps));
+      return listRungReps(formatParams).flatMap((rungReps) => applyRungReps(blocks, rungReps));
   }
+}
+
+/** Counts both sides of a movement, and every block in which it occurs. */
+export function hasAllowedTotalReps(mainPart: MainPart, movementById: MovementById): boolean {
+  const totalRepsByMovementId = new Map<string, number>();
+  for (const set of listSets(mainPart, movementById)) {
+    const totalReps = totalRepsByMovementId.get(set.movementId) ?? 0;
+    totalRepsByMovementId.set(set.movementId, totalReps + (set.reps ?? 0) * countSides(set));
+  }
+  return Math.max(...totalRepsByMovementId.values()) <= LEVEL_RULES[mainPart.level].maxSessionReps;
 }
 
 /** Checks the length of each set and the total reps of each movement. */
 export function isVolumeWithinLevel(mainPart: MainPart, movementById: MovementById): boolean {
-  return mainPart.blocks.every((block) => {
-    const sets = listSets(block, mainPart, movementById);
-    const totalReps = sets.reduce((total, set) => total + (set.reps ?? 0) * countSides(set), 0);
-    return (
-      totalReps <= LEVEL_RULES[mainPart.level].maxSessionReps &&
-      sets.every((set) => fitsOneSet(set, movementById.get(set.movementId), mainPart))
-    );
-  });
+  return (
+    hasAllowedTotalReps(mainPart, movementById) &&
+    listSets(mainPart, movementById).every((set) =>
+      fitsOneSet(set, movementById.get(set.movementId), mainPart),
+    )
+  );
+}
+
+export function isSelfPaced(format: WorkoutFormat): boolean {
+  return format !== 'emom' && format !== 'circuit';
+}
+
+/** Effort cannot shorten a set in seconds, so those fill at most half of a self-paced round. */
+export function hasMeaningfulScore({ format, blocks }: MainPart): boolean {
+  const timedSetCount = blocks.filter(({ seconds }) => seconds !== undefined).length;
+  return !isSelfPaced(format) || timedSetCount * 2 <= blocks.length;
 }

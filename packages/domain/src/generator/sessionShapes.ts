@@ -1,7 +1,7 @@
 import { workoutFormatSchema, type Goal, type WorkoutFormat } from '../trainingOptions.ts';
 import type { SessionProfile } from './movementWeights.ts';
 import { shuffleByWeight, type Random } from './random.ts';
-import { hasWeights, REQUIRED_PATTERNS } from './sessionRules.ts';
+import { hasWeights, isSelfPaced, REQUIRED_PATTERNS } from './sessionRules.ts';
 
 export const MIN_MOVEMENT_COUNT = 3;
 const MOVEMENT_COUNTS = [MIN_MOVEMENT_COUNT, 4, 5, 6, 7, 8, 9, 10];
@@ -13,7 +13,7 @@ const MAX_SELF_PACED_MOVEMENT_COUNT = 6;
 
 const FORMAT_WEIGHTS: Record<Goal, Record<WorkoutFormat, number>> = {
   strength: { emom: 8, ladder: 1, for_time: 1, amrap: 0, circuit: 0 },
-  fat_loss: { circuit: 5, amrap: 4, for_time: 1, emom: 1, ladder: 0 },
+  fat_loss: { circuit: 5, amrap: 4, for_time: 1, emom: 0.5, ladder: 0 },
   fitness: { amrap: 1, emom: 1, for_time: 1, circuit: 1, ladder: 1 },
   mobility: { circuit: 1, amrap: 0, emom: 0, for_time: 0, ladder: 0 },
 };
@@ -21,10 +21,6 @@ const FORMAT_WEIGHTS: Record<Goal, Record<WorkoutFormat, number>> = {
 export type SessionShape = { format: WorkoutFormat; movementCount: number };
 
 type ShapeInput = SessionProfile & { format?: WorkoutFormat; mainMinutes: number; random: Random };
-
-function isSelfPaced(format: WorkoutFormat): boolean {
-  return format !== 'emom' && format !== 'circuit';
-}
 
 function listFormats({ goal, mainMinutes, random }: ShapeInput): WorkoutFormat[] {
   const weightByFormat = FORMAT_WEIGHTS[goal];
@@ -36,11 +32,13 @@ function listFormats({ goal, mainMinutes, random }: ShapeInput): WorkoutFormat[]
 }
 
 /** Longer sessions have more movements. Lifting sessions have fewer, with longer intervals. */
-function calculateIdealMovementCount({ goal, setup, mainMinutes }: ShapeInput): number {
+function calculateIdealMovementCount({ goal, focus, setup, mainMinutes }: ShapeInput): number {
   if (goal === 'mobility') {
     return 6 + mainMinutes / 12;
   }
-  return goal === 'strength' && hasWeights(setup) ? 3 + mainMinutes / 12 : 2.5 + mainMinutes / 7;
+  const isLiftingSession =
+    goal === 'strength' && hasWeights(setup) && focus !== 'core' && focus !== 'conditioning';
+  return isLiftingSession ? 3 + mainMinutes / 12 : 2.5 + mainMinutes / 7;
 }
 
 function listMovementCounts(input: ShapeInput): number[] {

@@ -1,10 +1,10 @@
+import { findPosterMovement } from '@coached/domain/findPosterMovement';
 import type { Workout } from '@coached/domain/workout';
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { DemoPoster } from '../movements/DemoPoster.tsx';
 import { useMovementById } from '../movements/useMovements.ts';
 
-/** Shows the first main movement that uses equipment, or else the first one. */
 export function WorkoutPoster({
   workout,
   style,
@@ -13,7 +13,6 @@ export function WorkoutPoster({
   style: ViewProps['style'];
 }): ReactElement {
   const movementById = useMovementById(workout.blocks);
-  const movements = workout.blocks.flatMap(({ movementId }) => movementById.get(movementId) ?? []);
-  const movement = movements.find(({ equipment }) => equipment !== 'none') ?? movements[0];
+  const movement = findPosterMovement(workout, movementById);
   return <DemoPoster demoSlug={movement?.demoSlug} style={style} />;
 }
