@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import { DEMO_ACCOUNT_LINES } from '@coached/server/dev/demo/demoAccounts';
-import { DEV_PORTS } from '@coached/server/dev/ports';
+import { DEV_HOST, DEV_PORTS } from '@coached/server/dev/ports';
 import { ensureDatabaseExists } from '@coached/server/dev/postgres';
 import { concurrently } from 'concurrently';
 
@@ -15,7 +15,7 @@ const COMMANDS = [
   {
     name: 'metro',
     cwd: 'apps/mobile',
-    command: 'react-native start --host 127.0.0.1 --no-interactive',
+    command: `react-native start --host ${DEV_HOST} --no-interactive`,
   },
 ];
 

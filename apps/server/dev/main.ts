@@ -7,7 +7,7 @@ import { createDevDependencies } from './createDevDependencies.ts';
 import { loadDemoData } from './demo/loadDemoData.ts';
 import { createFakePushService } from './fakes/fakePushService.ts';
 import { startInbox } from './inbox.ts';
-import { DEV_PORTS } from './ports.ts';
+import { DEV_HOST, DEV_PORTS } from './ports.ts';
 import { getDatabaseUrl } from './postgres.ts';
 
 const inbox = await startInbox({ smtpPort: DEV_PORTS.smtp, webPort: DEV_PORTS.inbox });
@@ -18,8 +18,8 @@ const dependencies = createDevDependencies(getDatabaseUrl(), {
   mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: 'no-reply@example.com' }),
 });
 await prepareDatabase(dependencies.pool);
-await loadDemoData(await createServices(dependencies));
-const server = await startServer(dependencies, { host: '127.0.0.1', port: DEV_PORTS.api }, [
+await loadDemoData(createServices(dependencies));
+const server = await startServer(dependencies, { host: DEV_HOST, port: DEV_PORTS.api }, [
   pushService.deliveryPlugin,
 ]);
 
