@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsScreenCoveredContext } from '../ui/screenCoverage.ts';
 
 /** A covered layer stays mounted, but receives no touches and is hidden from screen readers. */
 export function StackLayer({
@@ -15,7 +16,7 @@ export function StackLayer({
       aria-hidden={isCovered}
       style={[StyleSheet.absoluteFill, { pointerEvents: isCovered ? 'none' : 'auto' }]}
     >
-      {children}
+      <IsScreenCoveredContext value={isCovered}>{children}</IsScreenCoveredContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, Text, type TextInstance, type TextProps } from 'react-native';
 import { useColors } from './theme.ts';
 import { DISPLAY_FONT_FAMILY, MAX_FONT_SCALE, type ColorName } from './tokens.ts';
 
@@ -21,6 +21,7 @@ const variantStyles = StyleSheet.create({
 });
 
 type AppTextProps = TextProps & {
+  ref?: Ref<TextInstance>;
   variant?: keyof typeof variantStyles;
   /** Defaults to `muted` for the `secondary` and `caption` variants, and otherwise to `text`. */
   color?: ColorName;

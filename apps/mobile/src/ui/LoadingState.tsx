@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useColors } from './theme.ts';
 import { SPACING } from './tokens.ts';
 
 export function LoadingState(): ReactElement {
   return (
-    <ActivityIndicator
-      aria-label="Loading"
-      size="large"
-      color={useColors().muted}
-      style={{ padding: SPACING.section }}
-    />
+    <View accessible role="progressbar" aria-label="Loading" style={{ padding: SPACING.section }}>
+      <ActivityIndicator aria-hidden size="large" color={useColors().muted} />
+    </View>
   );
 }

@@ -1,10 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  View,
+  type TextInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText.tsx';
 import { Column, Row } from './layout.tsx';
+import { IsScreenCoveredContext } from './screenCoverage.ts';
 import { useActiveColorScheme, useColors } from './theme.ts';
-import { CONTROL_HEIGHT, SPACING } from './tokens.ts';
+import { CONTROL_HEIGHT, MOTION_DURATION_MS, SPACING } from './tokens.ts';
 
 export type ScreenProps = {
   title?: string;
@@ -31,19 +39,41 @@ export function Screen({
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const paddingBottom = isTab ? 0 : bottom;
+  const isCovered = use(IsScreenCoveredContext);
+  const titleRef = useRef<TextInstance>(null);
+
+  // Moves a screen reader to the title once the screen has slid into view.
+  useEffect(() => {
+    if (isTab || isCovered) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      if (titleRef.current) {
+        AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+      }
+    }, MOTION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isTab, isCovered]);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-paddingBottom}
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {/* The last StatusBar to mount sets the style, even from a covered screen. */}
+      {!isCovered && (
+        <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      )}
       <View
         style={{
           flex: 1,
           paddingTop: top,
           paddingLeft: left,
           paddingRight: right,
-          paddingBottom: isTab ? 0 : bottom,
+          paddingBottom,
         }}
       >
         {(title !== undefined || leading) && (
@@ -52,6 +82,7 @@ export function Screen({
             <Column isFlexible>
               {title !== undefined && (
                 <AppText
+                  ref={titleRef}
                   variant="screenTitle"
                   role="heading"
                   numberOfLines={2}
