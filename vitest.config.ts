@@ -6,6 +6,8 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
+          // These tests share no mutable state, so each worker loads the modules once.
+          isolate: false,
           include: ['{packages,tools}/*/src/**/*.test.ts', 'apps/studio/src/**/*.test.ts'],
           testTimeout: 60_000,
         },
