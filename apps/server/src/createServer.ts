@@ -24,7 +24,7 @@ export type Server = { http: FastifyInstance; services: Services; endpoints: End
 
 /** Builds the server without listening. The database must already be prepared. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const services = await createServices(dependencies);
+  const services = createServices(dependencies);
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const http = fastify({
     loggerInstance,

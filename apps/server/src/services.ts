@@ -33,11 +33,11 @@ export type Services = ServerDependencies & {
   liveEvents: LiveEvents;
 };
 
-export async function createServices(dependencies: ServerDependencies): Promise<Services> {
+export function createServices(dependencies: ServerDependencies): Services {
   return {
     ...dependencies,
     database: createDatabase(dependencies.pool),
-    accessTokens: await createAccessTokens(dependencies.tokenSecret),
+    accessTokens: createAccessTokens(dependencies.tokenSecret),
     liveEvents: createLiveEvents(dependencies.pool, dependencies.logger),
   };
 }

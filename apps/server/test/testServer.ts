@@ -52,7 +52,7 @@ export async function startTestServer(
     /** Runs `callback` with the transaction that a request of `user` would get. */
     async runAs(user: { accessToken: string }, callback) {
       const nowMs = clock.getNowMs();
-      const claims = await services.accessTokens.verifyToken(user.accessToken, nowMs);
+      const claims = services.accessTokens.verifyToken(user.accessToken, nowMs);
       return runAsUser(services.database, { ...claims, nowMs }, callback);
     },
     async stop() {

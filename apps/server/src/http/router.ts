@@ -96,7 +96,7 @@ export function createRouter(
     callback: (transaction: Database, caller: Caller) => Result | Promise<Result>,
   ): Promise<Result> {
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const claims = await accessTokens.verifyToken(accessToken, nowMs);
+    const claims = accessTokens.verifyToken(accessToken, nowMs);
     return runAsUser(database, { ...claims, nowMs }, (transaction, caller) => {
       assertAccess(endpoint, caller, nowMs);
       return callback(transaction, caller);

@@ -1,43 +1,42 @@
-import { subtle } from 'node:crypto';
-import { MINUTE_MS } from '@coached/domain/duration';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { SECOND_MS } from '@coached/domain/duration';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
 import { ApiError } from '../../http/ApiError.ts';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
 const ALGORITHM = 'HS256';
+
+/** `jwt.verify` accepts a token without `exp`, so this schema requires it. */
+const payloadSchema = z.object({ sub: z.string(), sid: z.string(), exp: z.number() });
 
 export type AccessTokenClaims = { authSubject: string; sessionId: string };
 
 export type AccessTokens = {
-  signToken(claims: AccessTokenClaims, nowMs: number): Promise<string>;
+  signToken(claims: AccessTokenClaims, nowMs: number): string;
   /** Throws an `unauthorized` error unless `token` is authentic and unexpired. */
-  verifyToken(token: string, nowMs: number): Promise<AccessTokenClaims>;
+  verifyToken(token: string, nowMs: number): AccessTokenClaims;
 };
 
-export async function createAccessTokens(tokenSecret: string): Promise<AccessTokens> {
-  const key = await subtle.importKey(
-    'raw',
-    Buffer.from(tokenSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+function toUnixSeconds(instantMs: number): number {
+  return Math.floor(instantMs / SECOND_MS);
+}
+
+export function createAccessTokens(tokenSecret: string): AccessTokens {
+  const key = createSecretKey(tokenSecret, 'utf8');
   return {
     signToken: ({ authSubject, sessionId }, nowMs) =>
-      new SignJWT({ sub: authSubject, sid: sessionId })
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setIssuedAt(new Date(nowMs))
-        .setExpirationTime(new Date(nowMs + ACCESS_TOKEN_LIFETIME_MS))
-        .sign(key),
+      jwt.sign({ sub: authSubject, sid: sessionId, iat: toUnixSeconds(nowMs) }, key, {
+        algorithm: ALGORITHM,
+        expiresIn: ACCESS_TOKEN_LIFETIME_SEC,
+      }),
 
-    async verifyToken(token, nowMs) {
+    verifyToken(token, nowMs) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, key, {
-          algorithms: [ALGORITHM],
-          requiredClaims: ['sub', 'sid', 'exp'],
-          currentDate: new Date(nowMs),
-        });
-        return { authSubject: payload.sub, sessionId: payload.sid };
+        const { sub, sid } = payloadSchema.parse(
+          jwt.verify(token, key, { algorithms: [ALGORITHM], clockTimestamp: toUnixSeconds(nowMs) }),
+        );
+        return { authSubject: sub, sessionId: sid };
       } catch (error) {
         throw new ApiError('unauthorized', 'the access token is missing, invalid or expired', {
           cause: error,

@@ -27,10 +27,10 @@ test('rejects an access token after 15 minutes', async () => {
 test('rejects an access token that another secret signed', async () => {
   const user = await server.createUser();
   const nowMs = server.clock.getNowMs();
-  const claims = await server.services.accessTokens.verifyToken(user.accessToken, nowMs);
-  const otherSigner = await createAccessTokens('another secret');
+  const claims = server.services.accessTokens.verifyToken(user.accessToken, nowMs);
+  const otherSigner = createAccessTokens('another secret');
 
-  await expect(callWithToken(await otherSigner.signToken(claims, nowMs))).rejects.toMatchObject({
+  await expect(callWithToken(otherSigner.signToken(claims, nowMs))).rejects.toMatchObject({
     status: 401,
   });
 });

@@ -43,7 +43,7 @@ async function issueCredentials(
     tokenHash: hashToken(refreshToken),
     parentTokenHash,
   });
-  return { userId, refreshToken, accessToken: await accessTokens.signToken(session, nowMs) };
+  return { userId, refreshToken, accessToken: accessTokens.signToken(session, nowMs) };
 }
 
 /** The caller must have verified that the client controls `email`. */

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import { runAsUser } from '../../database/runAsUser.ts';
@@ -15,14 +16,15 @@ const COALESCING_DELAY_MS = 250;
 /** HTTP requests get a turn of the event loop after this many sockets. */
 const SOCKETS_PER_TURN = 100;
 
-type Subscriber = AccessTokenClaims & {
-  socket: WebSocket;
+type Connection = AccessTokenClaims & { socket: WebSocket; tcpSocket: Writable };
+
+type Subscriber = Connection & {
   /** Messages wait for it, so none is chosen by outdated access. Null after access was refused. */
   viewer: Promise<Viewer | null>;
 };
 
 type Broadcaster = {
-  addSocket: (socket: WebSocket, claims: AccessTokenClaims) => void;
+  addConnection: (connection: Connection) => void;
   handleEvent: (event: LiveEvent) => void;
   /** Recovers from lost events, among which may be changes of access. */
   resyncSockets: () => void;
@@ -32,7 +34,7 @@ type Broadcaster = {
 /** Reads the user's current access and sends `resync`, or closes the socket and returns null. */
 async function authorizeSocket(
   { database, clock, logger }: Services,
-  { socket, authSubject, sessionId }: Omit<Subscriber, 'viewer'>,
+  { socket, authSubject, sessionId }: Connection,
 ): Promise<Viewer | null> {
   if (socket.readyState !== socket.OPEN) {
     return null;
@@ -60,9 +62,12 @@ async function deliverMessages(
   selectMessages: MessageSelector,
 ): Promise<void> {
   const viewer = await subscriber.viewer;
+  // Corking sends all messages with one system call.
+  subscriber.tcpSocket.cork();
   for (const message of viewer ? selectMessages(viewer) : []) {
     sendMessage(subscriber.socket, message);
   }
+  subscriber.tcpSocket.uncork();
 }
 
 /** Turns events into messages for the authenticated sockets of this process. */
@@ -106,15 +111,15 @@ export function createBroadcaster(services: Services): Broadcaster {
     resyncSockets,
     waitUntilIdle: batcher.waitUntilIdle,
 
-    addSocket(socket, claims) {
-      const viewer = authorizeSocket(services, { ...claims, socket });
-      const subscriber = { ...claims, socket, viewer };
-      const subscribers = subscribersBySubject.get(claims.authSubject) ?? new Set();
-      subscribersBySubject.set(claims.authSubject, subscribers.add(subscriber));
+    addConnection(connection) {
+      const { socket, authSubject } = connection;
+      const subscriber = { ...connection, viewer: authorizeSocket(services, connection) };
+      const subscribers = subscribersBySubject.get(authSubject) ?? new Set();
+      subscribersBySubject.set(authSubject, subscribers.add(subscriber));
       socket.on('close', () => {
         subscribers.delete(subscriber);
         if (subscribers.size === 0) {
-          subscribersBySubject.delete(claims.authSubject);
+          subscribersBySubject.delete(authSubject);
         }
       });
     },

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { LIVE_PATH } from '@coached/api/live/messages';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
@@ -13,12 +14,12 @@ export async function serveLiveUpdates(http: FastifyInstance, services: Services
   const { accessTokens, clock, liveEvents, logger } = services;
   const broadcaster = createBroadcaster(services);
 
-  async function acceptSocket(socket: WebSocket): Promise<void> {
+  async function acceptSocket(socket: WebSocket, tcpSocket: Writable): Promise<void> {
     const accessToken = await receiveAccessToken(socket);
-    const claims = await accessTokens.verifyToken(accessToken, clock.getNowMs());
+    const claims = accessTokens.verifyToken(accessToken, clock.getNowMs());
     if (socket.readyState === socket.OPEN) {
       startHeartbeat(socket);
-      broadcaster.addSocket(socket, claims);
+      broadcaster.addConnection({ ...claims, socket, tcpSocket });
     }
   }
 
@@ -32,8 +33,10 @@ export async function serveLiveUpdates(http: FastifyInstance, services: Services
       http.websocketServer.close(done);
     },
   });
-  http.get(LIVE_PATH, { websocket: true }, (socket) =>
-    acceptSocket(socket).catch((error: unknown) => closeWithError(socket, error, logger)),
+  http.get(LIVE_PATH, { websocket: true }, (socket, request) =>
+    acceptSocket(socket, request.socket).catch((error: unknown) =>
+      closeWithError(socket, error, logger),
+    ),
   );
 
   const stopEventListener = startEventListener(services, {
