@@ -1,6 +1,6 @@
 import type { StoredLog } from '@coached/api/endpoints/logs';
 import type { WorkoutLog } from '@coached/domain/workoutLog';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { DB } from '../../database/tables.ts';
 import { selectPage, type CreationKey } from '../../http/pagination.ts';
@@ -40,18 +40,19 @@ export function listLogs(
   return selectPage(selectOwnLogs(database, userId), afterKey).execute();
 }
 
-export async function isLogDeleted(
+/** True when the member has a log with `clientId`, or has deleted one. */
+export async function isClientIdUsed(
   database: Database,
   userId: string,
   clientId: string,
 ): Promise<boolean> {
-  const row = await database
-    .selectFrom('deletedLogs')
-    .select('clientId')
-    .where('userId', '=', userId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirst();
-  return row !== undefined;
+  const { rows } = await sql`
+    select from workout_logs where user_id = ${userId} and client_id = ${clientId}
+    union all
+    select from deleted_logs where user_id = ${userId} and client_id = ${clientId}`.execute(
+    database,
+  );
+  return rows.length > 0;
 }
 
 /** Inserts `log`, or replaces the member's log with the same `clientId`. */

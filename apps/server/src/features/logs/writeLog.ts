@@ -18,10 +18,10 @@ import type { Database } from '../../database/database.ts';
 import { lockMember } from '../../database/locks.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { parseInput } from '../../http/parseInput.ts';
-import { listMovementsByIds } from '../movements/queries.ts';
+import { listMovementFocusTags } from '../movements/queries.ts';
 import { getWorkout } from '../workouts/queries.ts';
 import type { LogContext } from './logChange.ts';
-import { deleteLogRow, findLog, isLogDeleted, upsertLog } from './queries.ts';
+import { deleteLogRow, findLog, isClientIdUsed, upsertLog } from './queries.ts';
 import { updateRollups } from './updateRollups.ts';
 
 async function findWorkoutSnapshot(
@@ -33,7 +33,7 @@ async function findWorkoutSnapshot(
   }
   const workout = await getWorkout(transaction, workoutId);
   const movementIds = (adaptation ?? workout).blocks.map(({ movementId }) => movementId);
-  return createWorkoutSnapshot(workout, await listMovementsByIds(transaction, movementIds));
+  return createWorkoutSnapshot(workout, await listMovementFocusTags(transaction, movementIds));
 }
 
 async function storeLog(
@@ -54,6 +54,8 @@ async function storeLog(
       `body/startedAt is on ${log.localDate}, which is after today in ${log.timezone}`,
     );
   }
+  // Near the limits of the supported years, the derived `startedAt` or `localDate` is outside them.
+  parseInput(workoutLogSchema, log);
   const storedLog = await upsertLog(transaction, userId, log);
   await updateRollups(context, { previousLog, log: storedLog });
   return storedLog;
@@ -63,12 +65,12 @@ async function storeLog(
 export async function saveLog(context: LogContext, input: LogInput): Promise<StoredLog> {
   const { transaction, userId } = context;
   await lockMember(transaction, userId);
-  const existingLog = await findLog(transaction, userId, input.clientId);
-  if (existingLog) {
+  if (await isClientIdUsed(transaction, userId, input.clientId)) {
+    const existingLog = await findLog(transaction, userId, input.clientId);
+    if (!existingLog) {
+      throw new ApiError('log_deleted', `the log with clientId ${input.clientId} was deleted`);
+    }
     return existingLog;
-  }
-  if (await isLogDeleted(transaction, userId, input.clientId)) {
-    throw new ApiError('log_deleted', `the log with clientId ${input.clientId} was deleted`);
   }
   const snapshot = await findWorkoutSnapshot(transaction, input);
   return storeLog(context, buildLog(input, snapshot), null);
@@ -98,7 +100,7 @@ export async function deleteLog(context: LogContext, clientId: string): Promise<
   if (previousLog) {
     await deleteLogRow(transaction, previousLog);
     await updateRollups(context, { previousLog, log: null });
-  } else if (!(await isLogDeleted(transaction, userId, clientId))) {
+  } else if (!(await isClientIdUsed(transaction, userId, clientId))) {
     throw new ApiError('not_found', `no log has clientId ${clientId}`);
   }
 }
