@@ -9,12 +9,7 @@ let foregroundServiceUserCount = 0;
 /** The notification starts the foreground service without which Android blocks background audio. */
 function acquireOnAndroid({ title }: BackgroundAudioOptions): () => void {
   foregroundServiceUserCount += 1;
-  void PlaybackNotificationManager.show({
-    title,
-    artist: 'Workout timer',
-    state: 'playing',
-    androidSmallIcon: 'notification_icon',
-  });
+  void PlaybackNotificationManager.show({ title, artist: 'Workout timer', state: 'playing' });
   return () => {
     foregroundServiceUserCount -= 1;
     if (foregroundServiceUserCount === 0) {

@@ -11,7 +11,7 @@ import { createMmkvStorage } from './mmkvStorage.ts';
 import { NativeDateTimePicker } from './NativeDateTimePicker.tsx';
 import { NativeDemoVideo } from './NativeDemoVideo.tsx';
 import { createNativeDevice } from './nativeDevice.ts';
-import { nativeTimerAudio } from './nativeTimerAudio.ts';
+import { createNativeTimerAudio } from './nativeTimerAudio.ts';
 import { createNativePushChannel } from './notifications/nativePushChannel.ts';
 // Without an extension, so that Metro selects the file of the platform.
 import { createNativeReminderScheduler } from './notifications/nativeReminderScheduler';
@@ -30,7 +30,7 @@ export function createNativePlatform(config: AppConfig): Platform {
     secretStorage: createKeychainStorage(),
     device: createNativeDevice(),
     safeAreaMetrics: initialWindowMetrics,
-    timerAudio: nativeTimerAudio,
+    timerAudio: createNativeTimerAudio(systemClock),
     demoAssets: bundledDemoAssets,
     DemoVideo: NativeDemoVideo,
     DateTimePicker: NativeDateTimePicker,

@@ -1,23 +1,34 @@
 import { SECOND_MS } from '@coached/domain/duration';
-import type { SignalTone } from '@coached/domain/timer/listUpcomingSignals';
+import type { SignalTone, TimerSignal } from '@coached/domain/timer/listUpcomingSignals';
 import memoize from 'lodash/memoize';
 import { AudioContext, type AudioBufferSourceNode } from 'react-native-audio-api';
+import type { Clock } from '../clock.ts';
 import { createToneSamples } from '../createToneSamples.ts';
 import type { SignalPlayer, SignalPlayerOptions, TimerAudio } from '../timerAudio.ts';
 import { acquireBackgroundAudio } from './backgroundAudio.ts';
+import { createTaskQueue } from './createTaskQueue.ts';
 
-/** The audio clock starts later than the timer, so the finish tone can still be ahead at `close`. */
+/** The audio clock can lag behind the timer, so the finish tone can still be ahead at `close`. */
 const MAX_CLOCK_LAG_SEC = 1;
+
+/**
+ * The library drops commands beyond 1,024 per audio buffer, and replacing a signal takes several.
+ * The end of the last scheduled signal requests the remainder.
+ */
+const MAX_SCHEDULED_SIGNAL_COUNT = 128;
 
 type ScheduledSignal = { source: AudioBufferSourceNode; startSec: number; endSec: number };
 
-function openPlayer({ title, onScheduleStale }: SignalPlayerOptions): SignalPlayer {
+function openPlayer(clock: Clock, { title, onScheduleStale }: SignalPlayerOptions): SignalPlayer {
+  let scheduledSignals: ScheduledSignal[] = [];
+  let isClosed = false;
   const releaseBackgroundAudio = acquireBackgroundAudio({
     title,
-    onInterruptionEnd: onScheduleStale,
+    onInterruptionEnd: () => (isClosed ? releaseContext() : onScheduleStale()),
   });
   const context = new AudioContext();
-  let scheduledSignals: ScheduledSignal[] = [];
+  // The library runs `resume` and `suspend` on a thread pool, in no defined order.
+  const enqueueTask = createTaskQueue();
 
   const getToneBuffer = memoize((tone: SignalTone) => {
     const samples = createToneSamples(tone, context.sampleRate);
@@ -39,9 +50,36 @@ function openPlayer({ title, onScheduleStale }: SignalPlayerOptions): SignalPlay
     for (const { source, startSec } of scheduledSignals) {
       source.onEnded = null;
       if (startSec > cutoffSec) {
-        source.stop();
         source.disconnect();
+        // The library keeps an unfinished source, and its copy of the samples, until `close`.
+        source.buffer = null;
       }
+    }
+  }
+
+  /** The delays of `signals` are relative to `requestedAtMs`. */
+  async function replaceSignals(signals: TimerSignal[], requestedAtMs: number): Promise<void> {
+    try {
+      // A stopped context queues 1,024 graph changes, and then blocks the JavaScript thread.
+      await context.resume();
+    } catch {
+      // A phone call has the audio session. `onInterruptionEnd` follows.
+      return;
+    }
+    const nowSec = context.currentTime;
+    const elapsedMs = clock.getNowMs() - requestedAtMs;
+    cancelSignalsAfter(nowSec);
+    scheduledSignals = signals
+      .slice(0, MAX_SCHEDULED_SIGNAL_COUNT)
+      .map(({ tone, delayMs }) =>
+        scheduleTone(tone, nowSec + Math.max(0, delayMs - elapsedMs) / SECOND_MS),
+      );
+    const lastSignal = scheduledSignals.at(-1);
+    if (lastSignal) {
+      lastSignal.source.onEnded = onScheduleStale;
+    } else {
+      // A running context would keep a paused workout's app awake in the background.
+      await context.suspend();
     }
   }
 
@@ -50,31 +88,32 @@ function openPlayer({ title, onScheduleStale }: SignalPlayerOptions): SignalPlay
     void context.close();
   }
 
+  function releaseAfterDueSignal(): void {
+    const cutoffSec = context.currentTime + MAX_CLOCK_LAG_SEC;
+    const dueSignal = scheduledSignals.findLast(({ startSec }) => startSec <= cutoffSec);
+    if (dueSignal && dueSignal.endSec > context.currentTime && context.state === 'running') {
+      cancelSignalsAfter(cutoffSec);
+      dueSignal.source.onEnded = releaseContext;
+    } else {
+      releaseContext();
+    }
+  }
+
   return {
     scheduleSignals(signals) {
-      void context.resume();
-      const nowSec = context.currentTime;
-      cancelSignalsAfter(nowSec);
-      scheduledSignals = signals.map(({ tone, delayMs }) =>
-        scheduleTone(tone, nowSec + delayMs / SECOND_MS),
-      );
-      const lastSignal = scheduledSignals.at(-1);
-      if (lastSignal) {
-        lastSignal.source.onEnded = onScheduleStale;
+      const requestedAtMs = clock.getNowMs();
+      if (!isClosed) {
+        void enqueueTask(() => replaceSignals(signals, requestedAtMs));
       }
     },
 
     close() {
-      const cutoffSec = context.currentTime + MAX_CLOCK_LAG_SEC;
-      cancelSignalsAfter(cutoffSec);
-      const lastSignal = scheduledSignals.findLast(({ startSec }) => startSec <= cutoffSec);
-      if (lastSignal && lastSignal.endSec > context.currentTime && context.state === 'running') {
-        lastSignal.source.onEnded = releaseContext;
-      } else {
-        releaseContext();
-      }
+      isClosed = true;
+      void enqueueTask(releaseAfterDueSignal);
     },
   };
 }
 
-export const nativeTimerAudio: TimerAudio = { openPlayer };
+export function createNativeTimerAudio(clock: Clock): TimerAudio {
+  return { openPlayer: (options) => openPlayer(clock, options) };
+}

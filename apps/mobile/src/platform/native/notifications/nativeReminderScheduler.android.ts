@@ -1,6 +1,5 @@
 // On Android, react-native-notifications ignores `fireDate` and posts at once.
 import escapeHtml from 'lodash/escape';
-import noop from 'lodash/noop';
 import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
@@ -11,6 +10,7 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 import type { Reminder, ReminderPermission, ReminderScheduler } from '../../reminderScheduler.ts';
+import { createTaskQueue } from '../createTaskQueue.ts';
 import type { NotificationCenter } from './notificationCenter.ts';
 import type { ReminderPayload } from './notificationPayloads.ts';
 
@@ -68,7 +68,7 @@ function forwardTaps({ dispatchTap }: NotificationCenter): void {
 /** Call it while the bundle loads, since Android can deliver an event without rendering the app. */
 export function createNativeReminderScheduler(center: NotificationCenter): ReminderScheduler {
   forwardTaps(center);
-  let lastReplacement = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function getPermission(): Promise<ReminderPermission> {
     const status = await center.permission.getStatus();
@@ -97,11 +97,8 @@ export function createNativeReminderScheduler(center: NotificationCenter): Remin
         : notifee.openNotificationSettings());
     },
 
-    replaceReminders(reminders) {
-      // Overlapping replacements would leave alarms of the earlier one.
-      lastReplacement = lastReplacement.catch(noop).then(() => replaceAlarms(reminders));
-      return lastReplacement;
-    },
+    // Overlapping replacements would leave alarms of the earlier one.
+    replaceReminders: (reminders) => enqueueTask(() => replaceAlarms(reminders)),
 
     subscribeToTaps: center.subscribeToReminderTaps,
   };
