@@ -37,6 +37,8 @@ export function NativeDateTimePicker({
       ...pickerProps,
       is24Hour: device.uses24HourClock(),
       onDismiss: onClose,
+      // Otherwise a dialog that fails to open leaves this mounted, and the field stops responding.
+      onError: onClose,
       onValueChange: (_event, date) => {
         reportDate(date);
         onClose();

@@ -1,20 +1,21 @@
 import { isKnownTimezone } from '@coached/domain/zonedTime';
-import { addEventListener as addNetInfoListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetInfoListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 import { trigger as triggerHaptic } from 'react-native-haptic-feedback';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import { createEventBuffer } from '../createEventBuffer.ts';
 import type { Device } from '../device.ts';
+import { observeLinks } from './observeLinks.ts';
 
 export function createNativeDevice(): Device {
   const links = createEventBuffer<string>();
-  Linking.addEventListener('url', ({ url }) => links.emit(url));
-  void Linking.getInitialURL().then((url) => {
-    if (url) {
-      links.emit(url);
-    }
-  });
+  observeLinks(links.emit);
+  // On iOS the library would poll a Google server every minute, for a field that the app ignores.
+  configureNetInfo({ reachabilityShouldRun: () => false });
 
   return {
     getTimezone() {
