@@ -17,7 +17,9 @@ import { removeEntry, type StackEntry } from './stack.ts';
 import { useNavigation } from './useNavigation.ts';
 
 const MIN_BACK_SWIPE_DISTANCE = 100;
-const MIN_BACK_SWIPE_VELOCITY = 0.5;
+
+/** A released swipe is extended at its last velocity for this long, in either direction. */
+const SWIPE_PROJECTION_MS = 200;
 
 /** Slides a screen in and out, and follows the iOS edge swipe. */
 export function StackCard({
@@ -42,7 +44,7 @@ export function StackCard({
       onPanResponderGrant: () => setIsSwiping(true),
       onPanResponderMove: (_event, { dx }) => translateX.setValue(Math.max(0, dx)),
       onPanResponderRelease: (_event, { dx, vx }) => {
-        if (dx > MIN_BACK_SWIPE_DISTANCE || vx > MIN_BACK_SWIPE_VELOCITY) {
+        if (dx + vx * SWIPE_PROJECTION_MS > MIN_BACK_SWIPE_DISTANCE) {
           requestBackNavigation();
         }
         setIsSwiping(false);
@@ -70,6 +72,7 @@ export function StackCard({
       <StackEntryKeyContext value={key}>{children}</StackEntryKeyContext>
       {Platform.OS === 'ios' && (
         <View
+          testID="swipe-edge"
           {...edgeSwipe.panHandlers}
           style={[styles.edge, { top: insets.top + CONTROL_HEIGHT }]}
         />
