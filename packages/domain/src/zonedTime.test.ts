@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { getInstantMs, getLocalDate, getLocalDateTime, timezoneSchema } from './zonedTime.ts';
+import {
+  getInstantMs,
+  getLocalDate,
+  getLocalDateTime,
+  timestampSchema,
+  timezoneSchema,
+} from './zonedTime.ts';
 
 test.each([
   ['2027-01-03T23:30Z', 'Europe/Paris', '2027-01-04'],
@@ -26,4 +32,14 @@ test.each([
 
 test.each(['Mars/Olympus', '+01:00', ''])('rejects the time zone %j', (timezone) => {
   expect(timezoneSchema.safeParse(timezone).success).toBe(false);
+});
+
+test.each([
+  ['2027-01-12T12:00:00+14:00', true],
+  ['2027-01-12T12:00:00-03:30', true],
+  ['2027-01-12T12:00:00+23:59', false],
+  ['1970-01-01T00:00:00+14:00', false],
+  ['2199-12-31T23:59:59-12:00', false],
+])('the validity of the timestamp %s is %s', (timestamp, isValid) => {
+  expect(timestampSchema.safeParse(timestamp).success).toBe(isValid);
 });

@@ -53,10 +53,18 @@ export const timezoneSchema = z
   .regex(/^[A-Za-z][\w+/-]*$/, { error: 'Expected an IANA time zone name', abort: true })
   .refine(isKnownTimezone, 'Unknown IANA time zone');
 
+/** A stored timestamp is returned in UTC, where its year can differ. */
+function isSupportedTimestamp(timestamp: Timestamp): boolean {
+  const utcYear = new Date(timestamp).getUTCFullYear();
+  return isInSupportedYears(timestamp) && isInSupportedYears(String(utcYear));
+}
+
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .max(40)
-  .refine(isInSupportedYears, UNSUPPORTED_YEAR_MESSAGE);
+  // No time zone has a larger offset, and PostgreSQL rejects 16 hours or more.
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'Expected a UTC offset below 15 hours')
+  .refine(isSupportedTimestamp, UNSUPPORTED_YEAR_MESSAGE);
 
 export function toTimestamp(instantMs: number): Timestamp {
   return new Date(instantMs).toISOString();
