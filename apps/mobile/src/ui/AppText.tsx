@@ -20,9 +20,18 @@ const variantStyles = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
 });
 
+type TextVariant = keyof typeof variantStyles;
+
+/** Large type scales less than body text, as in both systems, so that its words still fit a line. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  statistic: 1.4,
+  screenTitle: 1.4,
+  cardTitle: 1.5,
+};
+
 type AppTextProps = TextProps & {
   ref?: Ref<TextInstance>;
-  variant?: keyof typeof variantStyles;
+  variant?: TextVariant;
   /** Defaults to `muted` for the `secondary` and `caption` variants, and otherwise to `text`. */
   color?: ColorName;
   isCentered?: boolean;
@@ -39,7 +48,7 @@ export function AppText({
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'muted' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

@@ -14,7 +14,7 @@ export function Metric({
 }): ReactElement {
   return (
     <Column gap="none" accessible aria-label={`${label}: ${value}`} style={{ flexShrink: 1 }}>
-      <AppText variant="statistic" color={color} maxFontSizeMultiplier={1.4}>
+      <AppText variant="statistic" color={color}>
         {value}
       </AppText>
       <AppText variant="secondary">{label}</AppText>
