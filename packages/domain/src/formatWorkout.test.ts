@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatClock } from './duration.ts';
-import { formatBlockLoad, formatTiming } from './formatWorkout.ts';
+import { formatBlockLoad, formatBlockQuantity, formatTiming } from './formatWorkout.ts';
 
 test.each([
   ['amrap', { capSec: 1200 }, 'As many rounds as possible in 20 min'],
@@ -12,6 +12,15 @@ test.each([
   ['ladder', { ladderStart: 21, ladderStep: -6, ladderEnd: 9 }, '21-15-9 reps for time'],
 ])('describes %s with %j', (format, formatParams, expectedText) => {
   expect(formatTiming({ format, formatParams })).toBe(expectedText);
+});
+
+test.each([
+  [{ reps: 10 }, '10 reps'],
+  [{ reps: 10, isPerSide: true }, '10 reps each side'],
+  [{ isPerSide: true }, 'Repeat on each side'],
+  [{}, ''],
+])('describes the quantity of a block with %j', (block, expectedText) => {
+  expect(formatBlockQuantity(block)).toBe(expectedText);
 });
 
 test('shows both loads of a block in the unit of the member', () => {

@@ -67,15 +67,24 @@ function formatAmount({ reps, seconds, distanceMeters, calorieCount }: Block): s
   return calorieCount === undefined ? '' : `${calorieCount} cal`;
 }
 
-/** Returns text such as "10 reps each side", or an empty string for a block without a quantity. */
+/** Returns text such as "10 reps each side". It is empty without a quantity and `isPerSide`. */
 export function formatBlockQuantity(block: Block): string {
-  return `${formatAmount(block)}${block.isPerSide ? ' each side' : ''}`.trim();
+  const amount = formatAmount(block);
+  if (!block.isPerSide) {
+    return amount;
+  }
+  return amount === '' ? 'Repeat on each side' : `${amount} each side`;
 }
 
-/** Returns text such as "95/65 lb", rounded to half units, or null for an unloaded block. */
+/** Returns `loadKg` in `unit`, rounded to half units. */
+export function convertPrescribedLoad(loadKg: number, unit: LoadUnit): number {
+  return Math.round(convertFromMetric(loadKg, unit) * 2) / 2;
+}
+
+/** Returns text such as "95/65 lb", or null for an unloaded block. */
 export function formatBlockLoad({ loadKg, scaledLoadKg }: Block, unit: LoadUnit): string | null {
   const loads = [loadKg, scaledLoadKg]
     .filter((load) => load !== undefined)
-    .map((load) => Math.round(convertFromMetric(load, unit) * 2) / 2);
+    .map((load) => convertPrescribedLoad(load, unit));
   return loads.length === 0 ? null : `${loads.join('/')} ${unit}`;
 }

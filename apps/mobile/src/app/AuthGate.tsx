@@ -25,9 +25,8 @@ export function AuthGate(): ReactElement {
     });
   }, [authenticator, platform]);
 
-  useEffect(() => platform.crashReporter.setUserId(session?.userId ?? null), [platform, session]);
-
   useEffect(() => {
+    platform.crashReporter.setUserId(session?.userId ?? null);
     if (session === null) {
       cancelReminders(platform);
     }

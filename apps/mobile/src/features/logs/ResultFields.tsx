@@ -1,4 +1,5 @@
 import type { WorkoutFormat } from '@coached/domain/trainingOptions';
+import type { Block } from '@coached/domain/workout';
 import type { ReactElement } from 'react';
 import { DurationField } from '../../forms/DurationField.tsx';
 import { bindTextField } from '../../forms/useForm.ts';
@@ -14,9 +15,20 @@ import { ScoreFields } from './ScoreFields.tsx';
 
 const RPE_OPTIONS = toNumberOptions([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 
-type ResultFieldsProps = { form: ResultForm; format: WorkoutFormat; isAdapted: boolean };
+type ResultFieldsProps = {
+  form: ResultForm;
+  format: WorkoutFormat;
+  isAdapted: boolean;
+  /** The load of each block is shown below the field of its movement. */
+  prescribedBlocks?: readonly Block[];
+};
 
-export function ResultFields({ form, format, isAdapted }: ResultFieldsProps): ReactElement {
+export function ResultFields({
+  form,
+  format,
+  isAdapted,
+  prescribedBlocks = [],
+}: ResultFieldsProps): ReactElement {
   const { values, setValue, getError } = form;
   const setLoadText = (movementId: string, text: string): void =>
     setValue(
@@ -49,6 +61,9 @@ export function ResultFields({ form, format, isAdapted }: ResultFieldsProps): Re
             <LoadField
               key={load.movementId}
               load={load}
+              prescribedBlock={prescribedBlocks.find(
+                ({ movementId }) => movementId === load.movementId,
+              )}
               error={getError(`loads.${loadIndex}.text`) ?? getError(`loads.${loadIndex}.loadKg`)}
               onChangeText={(text) => setLoadText(load.movementId, text)}
             />

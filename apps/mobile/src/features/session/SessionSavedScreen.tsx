@@ -26,7 +26,7 @@ export function SessionSavedScreen({ clientId }: { clientId: string }): ReactEle
         <ScrollContent>
           <Column gap="small" style={{ alignItems: 'center', paddingTop: SPACING.section }}>
             <Icon icon={CircleCheck} color="success" size={56} />
-            <AppText variant="screenTitle" role="heading">
+            <AppText variant="screenTitle" role="heading" isCentered>
               Workout saved
             </AppText>
             <AppText color="muted" isCentered>

@@ -37,6 +37,12 @@ describe('the player', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('12:55');
   });
 
+  test('exempts the clock, which already fills its width, from the system font scale', async () => {
+    await launchAndStart(FOR_TIME);
+
+    expect(screen.getByRole('timer')).toHaveProp('allowFontScaling', false);
+  });
+
   test('freezes the clock and cancels the signals while paused', async () => {
     const { phone } = await launchAndStart(EMOM);
 
@@ -58,6 +64,16 @@ describe('the player', () => {
 
     expect(screen.getByText('REST 1/3')).toBeOnTheScreen();
     expect(phone.state.hapticCount).toBe(1);
+  });
+
+  test('shows the cap only while the clock of the main part runs', async () => {
+    const { phone } = await launchWithPick({ format: 'for_time', formatParams: { capSec: 600 } });
+
+    await pressButton('Start');
+    expect(screen.queryByText('Cap 10:00')).toBeNull();
+
+    await phone.advanceSeconds(10);
+    expect(screen.getByText('Cap 10:00')).toBeOnTheScreen();
   });
 
   test('shows the reps of the next ladder rung', async () => {
@@ -195,6 +211,23 @@ describe('the summary', () => {
     await pressButton('Save');
 
     expect(await screen.findByText(/at most 600 kg/)).toBeOnTheScreen();
+  });
+
+  test('shows the prescribed load below an empty load field', async () => {
+    await launchAndStart(DEADLIFTS);
+
+    await endSession();
+
+    expect(screen.getByText('As written: 60 kg')).toBeOnTheScreen();
+  });
+
+  test('steps an empty load field to the prescribed load', async () => {
+    await launchAndStart(DEADLIFTS);
+    await endSession();
+
+    await pressButton('Increase Deadlift load');
+
+    expect(screen.getByLabelText('Deadlift')).toHaveDisplayValue('60');
   });
 
   test('prefills a load from the last log of its movement', async () => {

@@ -10,7 +10,6 @@ import { useNavigation } from '../../navigation/useNavigation.ts';
 import { AppText } from '../../ui/AppText.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -19,19 +18,15 @@ import { ScrollContent } from '../../ui/scrolling.tsx';
 import { ResultFields } from '../logs/ResultFields.tsx';
 import { resultFormSchema } from '../logs/resultForm.ts';
 import { useMovementById } from '../movements/useMovements.ts';
+import { DiscardSessionSheet } from './DiscardSessionSheet.tsx';
 import { saveSession } from './saveSession.ts';
-import {
-  activeSessionAtom,
-  addTimerEventAtom,
-  timerAtom,
-  type ActiveSession,
-} from './sessionAtoms.ts';
+import { addTimerEventAtom, timerAtom, type ActiveSession } from './sessionAtoms.ts';
 import { useInitialResult } from './useInitialResult.ts';
 
 export function SessionSummary({ session }: { session: ActiveSession }): ReactElement {
   const { workout, clientId, isAdapted } = session;
   const account = useAccount();
-  const { replaceRoute, closeScreen } = useNavigation();
+  const { replaceRoute } = useNavigation();
   const movementById = useMovementById(workout.blocks);
   const canResume = useAtomValue(timerAtom)?.state.status === 'ended';
   const addTimerEvent = useSetAtom(addTimerEventAtom);
@@ -46,10 +41,6 @@ export function SessionSummary({ session }: { session: ActiveSession }): ReactEl
       replaceRoute({ name: 'sessionSaved', clientId });
     },
   });
-  const discardSession = (): void => {
-    account.store.set(activeSessionAtom, null);
-    closeScreen();
-  };
 
   return (
     <Screen
@@ -81,19 +72,14 @@ export function SessionSummary({ session }: { session: ActiveSession }): ReactEl
           </AppText>
           <AppText variant="secondary">{formatTiming(workout)}</AppText>
         </Column>
-        <ResultFields form={form} format={workout.format} isAdapted={isAdapted} />
-      </ScrollContent>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard this workout?"
-          message="It won’t be logged or count toward your week."
-          confirmLabel="Discard workout"
-          cancelLabel="Keep it"
-          isDestructive
-          onConfirm={discardSession}
-          onClose={() => setIsConfirmingDiscard(false)}
+        <ResultFields
+          form={form}
+          format={workout.format}
+          isAdapted={isAdapted}
+          prescribedBlocks={workout.blocks}
         />
-      )}
+      </ScrollContent>
+      {isConfirmingDiscard && <DiscardSessionSheet onClose={() => setIsConfirmingDiscard(false)} />}
     </Screen>
   );
 }

@@ -94,24 +94,10 @@ export function WorkoutDetail({ workout, draftControls }: WorkoutDetailProps): R
           <AppText color="muted">{formatWorkoutSummary(workout)}</AppText>
         </Column>
         {workout.description !== '' && <AppText>{workout.description}</AppText>}
-        {draftControls ? (
-          <>
-            {draftControls.notice}
-            <WorkoutSections
-              workout={workout}
-              renderBlockAction={draftControls.renderBlockAction}
-            />
-            {actionTiles}
-            <WorkoutResults workout={workout} />
-          </>
-        ) : (
-          <>
-            <AdaptPrompt workout={workout} />
-            <WorkoutResults workout={workout} />
-            {actionTiles}
-            <WorkoutSections workout={workout} />
-          </>
-        )}
+        {draftControls ? draftControls.notice : <AdaptPrompt workout={workout} />}
+        <WorkoutSections workout={workout} renderBlockAction={draftControls?.renderBlockAction} />
+        {actionTiles}
+        <WorkoutResults workout={workout} />
       </ScrollContent>
     </StackScreen>
   );

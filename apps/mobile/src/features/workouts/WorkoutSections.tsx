@@ -1,6 +1,6 @@
 import { formatTiming, joinDetails } from '@coached/domain/formatWorkout';
 import { formatCount } from '@coached/domain/text';
-import { FORMAT_LABELS, type WorkoutFormat } from '@coached/domain/trainingOptions';
+import type { WorkoutFormat } from '@coached/domain/trainingOptions';
 import type { Block, Workout } from '@coached/domain/workout';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { attachUnits } from './attachUnits.ts';
 import { BlockRow } from './BlockRow.tsx';
 
 const FORMAT_HINTS: Record<WorkoutFormat, string> = {
@@ -19,10 +20,9 @@ const FORMAT_HINTS: Record<WorkoutFormat, string> = {
   ladder: 'Do every movement for the reps of a rung, then take the next rung.',
 };
 
-type DrillSectionProps = { title: string; blocks: Block[]; startsCollapsed: boolean };
-
-function DrillSection({ title, blocks, startsCollapsed }: DrillSectionProps): ReactElement | null {
-  const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
+/** Starts collapsed, so that the main part is visible without scrolling. */
+function DrillSection({ title, blocks }: { title: string; blocks: Block[] }): ReactElement | null {
+  const [isCollapsed, setIsCollapsed] = useState(true);
   if (blocks.length === 0) {
     return null;
   }
@@ -57,37 +57,26 @@ export function WorkoutSections({
   workout,
   renderBlockAction,
 }: WorkoutSectionsProps): ReactElement {
-  // An expanded warm-up would push the controls of the main part off the screen.
-  const startsCollapsed = renderBlockAction !== undefined;
   return (
     <>
-      <DrillSection
-        title="Warm-up"
-        blocks={workout.warmUpBlocks}
-        startsCollapsed={startsCollapsed}
-      />
-      <Section title={FORMAT_LABELS[workout.format]}>
-        <Card>
-          <Column gap="tiny">
-            <AppText variant="cardTitle" color="accent">
-              {formatTiming(workout)}
-            </AppText>
-            <AppText variant="secondary">{FORMAT_HINTS[workout.format]}</AppText>
-          </Column>
-          {workout.blocks.map((block, blockIndex) => (
-            <BlockRow
-              key={blockIndex}
-              block={block}
-              trailing={renderBlockAction?.(block, blockIndex)}
-            />
-          ))}
-        </Card>
-      </Section>
-      <DrillSection
-        title="Cool-down"
-        blocks={workout.coolDownBlocks}
-        startsCollapsed={startsCollapsed}
-      />
+      <DrillSection title="Warm-up" blocks={workout.warmUpBlocks} />
+
+      <Card>
+        <Column gap="tiny">
+          <AppText variant="cardTitle" role="heading" color="accent">
+            {attachUnits(formatTiming(workout))}
+          </AppText>
+          <AppText variant="secondary">{FORMAT_HINTS[workout.format]}</AppText>
+        </Column>
+        {workout.blocks.map((block, blockIndex) => (
+          <BlockRow
+            key={blockIndex}
+            block={block}
+            trailing={renderBlockAction?.(block, blockIndex)}
+          />
+        ))}
+      </Card>
+      <DrillSection title="Cool-down" blocks={workout.coolDownBlocks} />
     </>
   );
 }

@@ -67,7 +67,7 @@ export function SessionPlayer({
   return (
     <Screen footer={controls}>
       <PhaseBand label={formatPhase(position, workout.format)} color={color} />
-      <PlayerClock color={color} capSec={workout.formatParams.capSec} />
+      <PlayerClock step={position.step} color={color} capSec={workout.formatParams.capSec} />
       <MovementPanel position={position} />
       {endRequestedAtMs !== null && (
         <ConfirmSheet

@@ -1,4 +1,4 @@
-// The advance widths of the display font's tabular digits and colon, rounded up.
+// The advance widths of the display font's tabular digits (0.498) and colon (0.275), rounded up.
 const DIGIT_WIDTH_EM = 0.5;
 const COLON_WIDTH_EM = 0.3;
 
