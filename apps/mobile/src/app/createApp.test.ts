@@ -85,6 +85,33 @@ describe('joining a coach', () => {
   });
 });
 
+describe('Today', () => {
+  test('shows no sync banner while an online write is being sent', async () => {
+    await launchAs(await server.createMember({ loadUnit: 'kg' }));
+    await pressButton('Settings');
+
+    await pressControl('radio', 'lb');
+
+    expect(screen.queryByText(/waiting to sync/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('prompts to generate a session only once the picks have loaded', async () => {
+    const { coachId } = await server.createCoach({ name: 'Ines Duarte' });
+    const phone = createTestPhone();
+    const picksResponse = Promise.withResolvers();
+    phone.state.fetch = (url, init) =>
+      url.includes('/picks') ? picksResponse.promise : fetch(url, init);
+    await phone.storeCredentials(await server.createMember({ coachId }));
+
+    await phone.launchApp();
+    await screen.findByText('Ines Duarte’s picks');
+    expect(screen.queryByText('Build today’s session')).toBeNull();
+
+    picksResponse.resolve(Response.json({ items: [] }));
+    expect(await screen.findByText('Build today’s session')).toBeOnTheScreen();
+  });
+});
+
 describe('the library', () => {
   async function selectFilter(filterLabel: string, optionLabel: string) {
     await pressButton(`${filterLabel}: Any`);
@@ -108,6 +135,20 @@ describe('the library', () => {
       expectedWorkout.title,
       { exact: false },
     );
+  });
+
+  test('searches the cached pages while offline', async () => {
+    const [firstWorkout, secondWorkout] = libraryWorkouts;
+    const phone = await launchAs(await server.createVisitor());
+    await openTab('Library');
+    await screen.findByText(firstWorkout.title);
+    await phone.setOnline(false);
+
+    await enterText('Search workouts', secondWorkout.title);
+    await screen.findByText(/limited to workouts stored on this phone/);
+
+    expect(screen.getByText(secondWorkout.title)).toBeOnTheScreen();
+    expect(screen.queryByText(firstWorkout.title)).toBeNull();
   });
 
   test('offers to clear a search without results', async () => {

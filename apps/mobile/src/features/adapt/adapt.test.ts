@@ -61,6 +61,16 @@ test.each([
   expect(await screen.findByLabelText(expected)).toBeOnTheScreen();
 });
 
+test('Today offers to adapt a next step that does not fit, also offline', async () => {
+  const { phone } = await launchWithPick({ blocks: [SWING, SQUAT] });
+  await screen.findByRole('button', { name: 'Adapt for me' });
+  await phone.setOnline(false);
+
+  await pressButton('Adapt for me');
+
+  expect(await screen.findByLabelText(/Kettlebell swing .* becomes/i)).toBeOnTheScreen();
+});
+
 test('does not prompt when the workout fits one of the member’s setups', async () => {
   await openPick(SWING, { setups: ['dumbbell', 'kettlebell'] });
 

@@ -1,4 +1,5 @@
 import { listWorkoutsEndpoint } from '@coached/api/endpoints/workouts';
+import { NetworkError } from '@coached/api/errors';
 import { HOUR_MS } from '@coached/domain/duration';
 import { useAtomValue, useSetAtom } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,16 +14,17 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { WorkoutCard } from '../workouts/WorkoutCard.tsx';
+import { CachedWorkoutList } from './CachedWorkoutList.tsx';
 import { FilterChip } from './FilterChip.tsx';
 import { FILTERS, libraryFiltersAtom, selectedOptionsAtom } from './libraryFilters.ts';
 
 export function LibraryScreen(): ReactElement {
-  const filters = useAtomValue(libraryFiltersAtom);
   const setSelectedOptions = useSetAtom(selectedOptionsAtom);
   const { field, search } = useSearchText();
+  const filters = { ...useAtomValue(libraryFiltersAtom), search };
   const query = usePagedApiQuery(
     listWorkoutsEndpoint,
-    { query: { ...filters, search } },
+    { query: filters },
     { isTransient: search !== '', staleTime: HOUR_MS },
   );
 
@@ -30,6 +32,14 @@ export function LibraryScreen(): ReactElement {
     setSelectedOptions({});
     field.onChangeText('');
   };
+  const emptyState = (
+    <EmptyState
+      icon={SearchX}
+      title="No workouts match"
+      message="Try another word, or fewer filters."
+      action={{ label: 'Clear search and filters', onPress: clearFilters }}
+    />
+  );
   return (
     <Screen title="Library" isTab>
       <Column
@@ -43,18 +53,15 @@ export function LibraryScreen(): ReactElement {
           ))}
         </Carousel>
       </Column>
-      <PagedList
-        query={query}
-        renderItem={({ item }) => <WorkoutCard workout={item} />}
-        emptyState={
-          <EmptyState
-            icon={SearchX}
-            title="No workouts match"
-            message="Try another word, or fewer filters."
-            action={{ label: 'Clear search and filters', onPress: clearFilters }}
-          />
-        }
-      />
+      {!query.data && query.error instanceof NetworkError ? (
+        <CachedWorkoutList filters={filters} emptyState={emptyState} />
+      ) : (
+        <PagedList
+          query={query}
+          renderItem={({ item }) => <WorkoutCard workout={item} />}
+          emptyState={emptyState}
+        />
+      )}
     </Screen>
   );
 }

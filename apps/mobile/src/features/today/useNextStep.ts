@@ -1,6 +1,10 @@
+import { getChallengeEndpoint } from '@coached/api/endpoints/challenges';
 import { isPickCompleted } from '@coached/domain/isPickCompleted';
+import { useIsFetching } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
+import { getQueryKey } from '../../sync/apiQueries.ts';
 import { useScheduledStep } from '../calendar/useScheduledStep.ts';
+import { useChallenges } from '../challenges/challengeState.ts';
 import { useChallengeStep } from '../challenges/useChallengeStep.ts';
 import { useCommunity, usePicks } from '../coaches/communityState.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
@@ -19,4 +23,21 @@ export function useNextStep(): NextStep | null {
   const challengeStep = useChallengeStep();
   const pickStep = usePickStep();
   return scheduledStep ?? challengeStep ?? pickStep;
+}
+
+/** Returns true while the first response of a query that `useNextStep` reads is pending. */
+export function useIsNextStepLoading(): boolean {
+  const { community, query: communityQuery } = useCommunity();
+  const picksQuery = usePicks(community?.coach?.id);
+  const challengesQuery = useChallenges(community?.coach?.id);
+  const loadingChallengeCount = useIsFetching({
+    queryKey: getQueryKey(getChallengeEndpoint),
+    predicate: ({ state }) => state.data === undefined,
+  });
+  return (
+    communityQuery.isLoading ||
+    picksQuery.isLoading ||
+    challengesQuery.isLoading ||
+    loadingChallengeCount > 0
+  );
 }
