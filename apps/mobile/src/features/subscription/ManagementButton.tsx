@@ -1,7 +1,7 @@
 import type { Store } from '@coached/domain/entitlement';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { useOpenUrl } from '../../navigation/useOpenUrl.ts';
 import { Button } from '../../ui/Button.tsx';
 
 const MANAGEMENT_LINKS: Record<Store, { label: string; url: string }> = {
@@ -16,6 +16,7 @@ const MANAGEMENT_LINKS: Record<Store, { label: string; url: string }> = {
 };
 
 export function ManagementButton({ store }: { store: Store }): ReactElement {
+  const openUrl = useOpenUrl();
   const { label, url } = MANAGEMENT_LINKS[store];
-  return <Button label={label} icon={ExternalLink} onPress={() => void Linking.openURL(url)} />;
+  return <Button label={label} icon={ExternalLink} onPress={() => openUrl(url)} />;
 }

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { StackScreen } from '../../navigation/StackScreen.tsx';
+import { useOpenUrl } from '../../navigation/useOpenUrl.ts';
 import { usePlatform } from '../../platform/platform.ts';
 import { QueryPlaceholder } from '../../sync/QueryPlaceholder.tsx';
 import { AppText } from '../../ui/AppText.tsx';
@@ -29,6 +29,7 @@ const BENEFITS = [
 
 export function PlanSelection({ purpose }: { purpose: string }): ReactElement {
   const { config } = usePlatform();
+  const openUrl = useOpenUrl();
   const subscriptions = useAtomValue(subscriptionsAtom);
   const { sendRequest, pendingRequest, message } = usePurchaseActions();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('annual');
@@ -67,16 +68,8 @@ export function PlanSelection({ purpose }: { purpose: string }): ReactElement {
           isDisabled={pendingRequest !== null}
           onPress={() => sendRequest('restore')}
         />
-        <Button
-          variant="text"
-          label="Terms"
-          onPress={() => void Linking.openURL(config.termsUrl)}
-        />
-        <Button
-          variant="text"
-          label="Privacy"
-          onPress={() => void Linking.openURL(config.privacyUrl)}
-        />
+        <Button variant="text" label="Terms" onPress={() => openUrl(config.termsUrl)} />
+        <Button variant="text" label="Privacy" onPress={() => openUrl(config.privacyUrl)} />
       </ButtonRow>
     </>
   );

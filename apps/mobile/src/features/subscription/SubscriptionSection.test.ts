@@ -27,7 +27,7 @@ test.each([
 });
 
 test('links to the store that bills the member', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL');
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await launchAs(await server.createMember());
   await pressButton('Settings');
 
