@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@coached/api/errors';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { useLogSync } from '../features/logs/useLogSync.ts';
 import { useMovementsQuery } from '../features/movements/useMovements.ts';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen.tsx';
 import { profileAtom, syncProfile } from '../features/profile/profileState.ts';
+import { ExportButton } from '../features/settings/ExportButton.tsx';
 import { useEntitlementSync } from '../features/subscription/entitlementState.ts';
 import { useNavigation } from '../navigation/useNavigation.ts';
 import { QueryPlaceholder } from '../sync/QueryPlaceholder.tsx';
@@ -39,7 +41,12 @@ export function SignedInApp(): ReactElement {
   return (
     <Screen
       footer={
-        profileSync.isError && <Button variant="text" label="Sign out" onPress={account.signOut} />
+        profileSync.isError && (
+          <>
+            {hasErrorCode(profileSync.error, 'account_suspended') && <ExportButton />}
+            <Button variant="text" label="Sign out" onPress={account.signOut} />
+          </>
+        )
       }
     >
       <Column isFlexible style={{ justifyContent: 'center' }}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CoachesOnlyPage } from '../features/session/CoachesOnlyPage.tsx';
 import { SignInPage } from '../features/session/SignInPage.tsx';
+import { SuspendedPage } from '../features/session/SuspendedPage.tsx';
 import { CoachContext } from '../features/session/useCoach.ts';
 import { useSession, type Session } from '../features/session/useSession.ts';
 import { QueryContent } from '../ui/QueryContent.tsx';
@@ -12,6 +13,8 @@ function renderSession(session: Session): ReactElement {
       return <SignInPage />;
     case 'member':
       return <CoachesOnlyPage />;
+    case 'suspended':
+      return <SuspendedPage />;
     case 'coach':
       return (
         <CoachContext key={session.coach.id} value={session.coach}>

@@ -4,14 +4,18 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { apiClient } from '../../api/apiClient.ts';
 import { SESSION_QUERY_KEY } from '../../api/queryClient.ts';
 
-export type Session = { role: 'anonymous' | 'member' } | { role: 'coach'; coach: CoachProfile };
+export type Session =
+  { role: 'anonymous' | 'member' | 'suspended' } | { role: 'coach'; coach: CoachProfile };
 
 async function fetchSession(): Promise<Session> {
   try {
     return { role: 'coach', coach: await apiClient.call(getCoachProfileEndpoint, {}) };
   } catch (error) {
-    if (hasErrorCode(error, 'unauthorized') || hasErrorCode(error, 'account_suspended')) {
+    if (hasErrorCode(error, 'unauthorized')) {
       return { role: 'anonymous' };
+    }
+    if (hasErrorCode(error, 'account_suspended')) {
+      return { role: 'suspended' };
     }
     if (hasErrorCode(error, 'forbidden')) {
       return { role: 'member' };
