@@ -20,7 +20,10 @@ test.each([
   ['Burpees\nAMRAP 5', 'Burpees'],
   ['Death by Burpees\nAMRAP 5', 'Death by Burpees'],
   ['Squat Therapy\nAMRAP 5', 'Squat Therapy'],
-  ['# Hill Sprints\nAMRAP 5', 'Hill Sprints'],
+  ['Hill Sprints\nAMRAP 5', 'Hill Sprints'],
+  ['Heavy Pulls\n\nAMRAP 5', 'Heavy Pulls'],
+  ['Burner\nAMRAP 5', 'Burner'],
+  ['# Hill Sprints\nWorkout:\nAMRAP 5', 'Hill Sprints'],
   ['Title: 12 Days\nAMRAP 5', '12 Days'],
 ])('reads the title of %j', (heading, title) => {
   expect(parseWorkoutText({ movements, text: `${heading}\n10 burpees` })).toMatchObject({
@@ -52,7 +55,8 @@ test.each([
 test.each([
   ['Brupees\nTabata\nPlank', 1],
   ['Sled push\nPlank\nTabata', 1],
-  ['Sled push\nAMRAP 5\n10 burpees', 1],
+  ['Sled push\nTabata', 1],
+  ['Sled push Tabata\nPlank', 1],
   ['Zercher squats\n10 burpees\nFor time', 1],
   ['Zerchers x 3\nAMRAP 5\n10 burpees', 1],
   ['AMRAP 5\n10 burpees\nPush the sled across the gym.', 3],
@@ -89,6 +93,13 @@ test('keeps the other movements of a line when one part becomes a note', () => {
   expect(parseWorkoutText({ movements, text: applyFix(text, fixes.at(-1)) })).toMatchObject({
     description: '2 rope climbs',
     blocks: [{ reps: 10 }, { seconds: 30 }],
+    errors: [],
+  });
+});
+
+test('reads a format word above the format line as the title', () => {
+  expect(parseWorkoutText({ movements, text: 'Chipper\nFor time\n50 burpees' })).toMatchObject({
+    title: 'Chipper',
     errors: [],
   });
 });

@@ -11,6 +11,7 @@ import { tokenizeSpan } from './tokenize.ts';
 
 const MAX_PROSE_TITLE_WORD_COUNT = 5;
 const DIGIT_PATTERN = /\d/;
+const SINGLE_WORD_PATTERN = /^[a-z]+$/i;
 const TITLE_WORD_PATTERN = /day\b|\b(?:week|session|workout|wod)\b/i;
 /** A Markdown heading or an opening quotation mark. */
 const TITLE_MARKUP_PATTERN = /^\s*[#"“]/;
@@ -42,14 +43,20 @@ function isMarkedAsTitle({ span }: Entry): boolean {
   return TITLE_MARKUP_PATTERN.test(span.line.text) || TITLE_WORD_PATTERN.test(span.line.text);
 }
 
+function findNextReading(laterReadings: readonly LineReading[]): LineReading | undefined {
+  return laterReadings.find((reading) => reading.heading !== null || hasContent(reading));
+}
+
+function hasFormat(reading: LineReading | undefined): boolean {
+  return reading?.settings.some(({ value }) => value.format) ?? false;
+}
+
 function canBeTitle(
   index: MovementIndex,
   entries: readonly Entry[],
   laterReadings: readonly LineReading[],
 ): boolean {
-  const nextReading = laterReadings.find(
-    (reading) => reading.heading !== null || hasContent(reading),
-  );
+  const nextReading = findNextReading(laterReadings);
   const laterMovements = new Set(
     laterReadings.flatMap((reading) => reading.entries).map((entry) => entry.movement),
   );
@@ -65,6 +72,10 @@ function canBeTitle(
       return isSubject(entry.movement);
     }
     const { name } = entry;
+    // "Hill Sprints" can head a complete workout, but "Brupees" is a misspelled movement.
+    if (isAboveSettings && nextReading.line !== entry.span.line && laterMovements.size > 0) {
+      return !resemblesMovement(index, name, 1);
+    }
     const readsAsTitle =
       !isExerciseName(name) ||
       isMarkedAsTitle(entry) ||
@@ -99,6 +110,14 @@ function readTitleLine(
   const lineSpan = getLineSpan(line);
   const [firstEntry] = entries;
   if (!firstEntry) {
+    // "Chipper" names a format, and above "For time" it is also the title.
+    if (
+      settings.length > 0 &&
+      SINGLE_WORD_PATTERN.test(getSpanText(lineSpan)) &&
+      hasFormat(findNextReading(laterReadings))
+    ) {
+      return { ...reading, title: lineSpan };
+    }
     return settings.length === 0 && heading === null && isShortPhrase(lineSpan)
       ? createReading(line, { title: lineSpan })
       : reading;
@@ -112,9 +131,7 @@ function readTitleLine(
       : laterReadings;
   if (!hasNumericSetting && canBeTitle(index, entries, followingReadings)) {
     // The format in "Tabata Tuesday" counts only when no other line states one.
-    const hasLaterFormat = laterReadings.some((later) =>
-      later.settings.some(({ value }) => value.format),
-    );
+    const hasLaterFormat = laterReadings.some(hasFormat);
     const title = heading === null ? lineSpan : { ...lineSpan, start: firstEntry.span.start };
     return createReading(line, { title, settings: hasLaterFormat ? [] : settings });
   }

@@ -137,13 +137,17 @@ export function listNearestMovements(index: MovementIndex, name: Words): Movemen
     .map(([movement]) => movement);
 }
 
-/** True when `name` is a catalog name or could be a misspelling of one. */
-export function resemblesMovement(index: MovementIndex, name: Words): boolean {
+/** True when `name` is a catalog name or a misspelling with at most `maxTypoCount` typos. */
+export function resemblesMovement(
+  index: MovementIndex,
+  name: Words,
+  maxTypoCount = Infinity,
+): boolean {
   const key = createKey(name).slice(0, MAX_COMPARED_LENGTH);
   if (IMPLEMENT_PATTERN.test(key)) {
     return false;
   }
-  const maxDistance = Math.floor(key.length / CHARACTERS_PER_TYPO);
+  const maxDistance = Math.min(Math.floor(key.length / CHARACTERS_PER_TYPO), maxTypoCount);
   return [...index.movementByKey.keys()].some(
     (catalogKey) =>
       calculateEditDistance(key, catalogKey) <= maxDistance || isAnagram(key, catalogKey),
