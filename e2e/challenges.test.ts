@@ -2,6 +2,7 @@ import { getStudioChallengeEndpoint } from '@coached/api/endpoints/studioChallen
 import { createTestChallenge } from '@coached/server/test/challengeFixtures';
 import { connectToTestServer } from '@coached/server/test/remote/connectToTestServer';
 import { createCoachedMember } from '@coached/server/test/studioCommunityFixtures';
+import { listCoachWorkouts } from '@coached/server/test/studioWorkoutFixtures';
 import { expect, test } from '@playwright/test';
 import { listAxeViolations } from './support/listAxeViolations.ts';
 import { moveFocusTo } from './support/moveFocusTo.ts';
@@ -16,8 +17,8 @@ async function openNewChallenge(page) {
   await openStudio(page, coach, '/challenges/new');
 }
 
-async function pressButtonByKeyboard(page, name: string) {
-  await moveFocusTo(page.getByRole('button', { name, exact: true }));
+async function pressButtonByKeyboard(page, name: string, key = 'Tab') {
+  await moveFocusTo(page.getByRole('button', { name, exact: true }), key);
   await page.keyboard.press('Enter');
 }
 
@@ -39,6 +40,20 @@ async function addWorkout(page, title: string, weekNumber: number) {
   await page.keyboard.press('Escape');
 }
 
+/** Opens the paste form for week 1 of a new challenge, and returns its coach. */
+async function openPasteForm(page) {
+  const coach = await server.createCoach();
+  await openStudio(page, coach, '/challenges/new');
+  await page.getByRole('button', { name: 'Add workouts to week 1' }).click();
+  await page.getByRole('button', { name: 'Paste a workout' }).click();
+  return coach;
+}
+
+async function submitWorkoutText(page, text: string) {
+  await page.getByLabel('Workout text').fill(text);
+  await page.getByRole('button', { name: 'Save and add' }).click();
+}
+
 test('the keyboard alone fills and publishes a six-week challenge on one page', async ({
   page,
 }) => {
@@ -51,7 +66,7 @@ test('the keyboard alone fills and publishes a six-week challenge on one page', 
   await fillWeeksByKeyboard(page, 'Leg Day', 6);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: 'Add workouts to week 1' })).toBeFocused();
-  await pressButtonByKeyboard(page, 'Publish…');
+  await pressButtonByKeyboard(page, 'Publish…', 'Shift+Tab');
   await expect(page.getByRole('button', { name: 'Publish', exact: true })).toBeFocused();
   await page.keyboard.press('Enter');
 
@@ -59,6 +74,26 @@ test('the keyboard alone fills and publishes a six-week challenge on one page', 
   await expect(
     page.getByRole('group', { name: 'Week' }).filter({ hasText: 'Leg Day' }),
   ).toHaveCount(6);
+});
+
+test('workouts are pasted into a week one after the other', async ({ page }) => {
+  await openPasteForm(page);
+
+  await submitWorkoutText(page, 'Opener\nAMRAP 5\n10 burpees');
+  await expect(page.getByLabel('Workout text')).toHaveValue('');
+  await submitWorkoutText(page, 'Tuesday\n5 RFT\n20 air squats');
+
+  await expect(page.getByText('Week 1: Opener, Tuesday')).toBeVisible();
+});
+
+test('a pasted workout is saved only after its problem is fixed', async ({ page }) => {
+  const coach = await openPasteForm(page);
+
+  await submitWorkoutText(page, 'Monday\nAMRAP 5\n10 burpeez\n20 air squats');
+  await submitWorkoutText(page, 'Tuesday\nAMRAP 5\n10 burpees\n20 air squats');
+
+  await expect(page.getByText('Week 1: Tuesday')).toBeVisible();
+  expect(await listCoachWorkouts(coach)).toMatchObject([{ title: 'Tuesday' }]);
 });
 
 test('the target follows the suggestion for the length and the unit', async ({ page }) => {
@@ -116,9 +151,9 @@ test('a later week is filled while the challenge runs', async ({ page }) => {
   await addWorkout(page, 'Leg Day', 3);
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(page.getByText('Challenge saved.')).toBeVisible();
-  const { workoutsByWeek } = await coach.call(getStudioChallengeEndpoint, { params });
-  expect(workoutsByWeek[2]).toMatchObject([{ title: 'Leg Day' }]);
+  await expect
+    .poll(async () => (await coach.call(getStudioChallengeEndpoint, { params })).workoutsByWeek[2])
+    .toMatchObject([{ title: 'Leg Day' }]);
 });
 
 test('a duplicate is a draft that starts next Monday', async ({ page }) => {

@@ -23,6 +23,14 @@ test('a new coach sees which first steps remain', async ({ page }) => {
   expect(await listAxeViolations(page)).toEqual([]);
 });
 
+test('opening a page moves the focus to its title', async ({ page }) => {
+  await openStudio(page, await server.createCoach());
+
+  await page.getByRole('link', { name: 'Challenges' }).press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'Challenges' })).toBeFocused();
+});
+
 test('Home shows who trained and who needs attention', async ({ page }) => {
   const { coach } = await createCoachedMember(server, { joinedAt: '2027-01-09T09:00:00Z' });
   await (await server.createMember({ coachId: coach.coachId })).saveLog();
@@ -73,13 +81,22 @@ test('a message to a member who has turned them off is refused and kept', async 
   expect(await listAxeViolations(page)).toEqual([]);
 });
 
+test('closing a message returns the focus to its button', async ({ page }) => {
+  const { coach } = await createCoachedMember(server);
+  await writeMessage(page, coach, 'We miss you!');
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('button', { name: 'Message Ana Silva' })).toBeFocused();
+});
+
 test('a pinned announcement appears in the feed', async ({ page, browser }) => {
   const { coach, member } = await createCoachedMember(server);
   await openStudio(page, coach);
 
   await page.getByLabel('Text').fill('Park session on Saturday at 9.');
   await page.getByRole('button', { name: 'Pin to the feed' }).click();
-  await expect(page.getByText('Announcement pinned.')).toBeVisible();
+  await expect(page.getByText('Pinned', { exact: true })).toBeVisible();
 
   await using phone = await openPhonePreview(browser, member);
   await phone.getByRole('tab', { name: 'Community' }).click();

@@ -5,7 +5,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { apiClient } from './apiClient.ts';
 import { queryClient } from './queryClient.ts';
 
-const ERROR_DISPLAY_MS = 10_000;
+const ERROR_NOTIFICATION_ID = 'mutation-error';
 
 export type ApiMutation<T extends Endpoint> = UseMutationResult<
   EndpointResponse<T>,
@@ -22,7 +22,7 @@ type MutationOptions<Response> = {
   describeError?: (error: Error) => string;
 };
 
-/** Sends a write, shows its failure as a notification, and invalidates every query on success. */
+/** Sends a write, and invalidates every query on success. A failure shows until the next write. */
 export function useApiMutation<T extends Endpoint>(
   endpoint: T,
   {
@@ -35,6 +35,7 @@ export function useApiMutation<T extends Endpoint>(
     // Writes to one endpoint reach the server in the order in which the coach made them.
     scope: { id: `${endpoint.method} ${endpoint.path}` },
     mutationFn: (input: EndpointInput<T>) => apiClient.call(endpoint, input),
+    onMutate: () => notifications.hide(ERROR_NOTIFICATION_ID),
     async onSuccess(response) {
       await queryClient.invalidateQueries();
       if (successText !== undefined) {
@@ -44,9 +45,10 @@ export function useApiMutation<T extends Endpoint>(
     },
     onError(error) {
       notifications.show({
+        id: ERROR_NOTIFICATION_ID,
         color: 'danger',
         message: describeError(error),
-        autoClose: ERROR_DISPLAY_MS,
+        autoClose: false,
       });
     },
   });

@@ -1,7 +1,9 @@
 import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
 import { ChevronLeft } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Link } from 'react-router';
+
+export const MAX_PAGE_WIDTH = 1160;
 
 type PageProps = {
   title: string;
@@ -13,8 +15,17 @@ type PageProps = {
 };
 
 export function Page({ title, description, backLink, actions, children }: PageProps): ReactElement {
+  const titleRef = useRef<HTMLHeadingElement>(null);
+
+  // Keyboard and screen reader users start at the title, unless a field has taken the focus.
+  useEffect(() => {
+    if (!document.activeElement?.closest('main')) {
+      titleRef.current?.focus({ preventScroll: true });
+    }
+  }, []);
+
   return (
-    <Stack gap="lg" maw={1160} mx="auto">
+    <Stack gap="lg" maw={MAX_PAGE_WIDTH} mx="auto">
       <title>{`${title} · Coached Studio`}</title>
       <Group justify="space-between" align="flex-end">
         <Box flex="1 1 16rem">
@@ -26,7 +37,9 @@ export function Page({ title, description, backLink, actions, children }: PagePr
               </Group>
             </Anchor>
           )}
-          <Title>{title}</Title>
+          <Title ref={titleRef} tabIndex={-1} style={{ outline: 'none' }}>
+            {title}
+          </Title>
           {description && (
             <Text c="dimmed" mt={4}>
               {description}

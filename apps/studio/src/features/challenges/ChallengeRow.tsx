@@ -18,6 +18,7 @@ type ChallengeRowProps = { challenge: Challenge; progress: ChallengeProgress };
 export function ChallengeRow({ challenge, progress }: ChallengeRowProps): ReactElement {
   const { id, title, weeks, goalUnit } = challenge;
   const { progressTotal, goalTarget, participantCount } = progress;
+  const isDeletable = progressTotal === 0;
   const navigate = useNavigate();
   const [isConfirming, confirmation] = useDisclosure();
   const deleteChallenge = useApiMutation(deleteChallengeEndpoint, {
@@ -55,8 +56,8 @@ export function ChallengeRow({ challenge, progress }: ChallengeRowProps): ReactE
         />
         <IconButton
           icon={Trash2}
-          label={`Delete ${title}`}
-          isDisabled={progressTotal > 0}
+          label={isDeletable ? `Delete ${title}` : 'Can’t be deleted after members have trained'}
+          isDisabled={!isDeletable}
           onClick={confirmation.open}
         />
       </Group>

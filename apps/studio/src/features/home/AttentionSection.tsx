@@ -1,7 +1,7 @@
 import type { AttentionItem } from '@coached/api/endpoints/studioHome';
 import { formatAttention } from '@coached/domain/attention';
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useFocusReturn } from '@mantine/hooks';
 import { CircleCheck } from 'lucide-react';
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { getBrowserTime } from '../../ui/browserTime.ts';
@@ -19,6 +19,8 @@ export function AttentionSection({ items }: { items: AttentionItem[] }): ReactEl
   // `recipient` outlives a closed dialog, so that reopening it restores the unsent text.
   const [recipient, setRecipient] = useState<AttentionItem | null>(null);
   const [isDialogOpen, dialog] = useDisclosure();
+  // A Modal that mounts open does not return the focus by itself.
+  useFocusReturn({ opened: isDialogOpen });
 
   function openDialog(item: AttentionItem): void {
     setRecipient(item);

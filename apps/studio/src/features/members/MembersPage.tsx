@@ -55,20 +55,20 @@ export function MembersPage(): ReactElement {
       <PagedContent query={query} emptyState={<Placeholder {...emptyState} />}>
         {(members) => <MemberList members={members} onRemove={setSelectedMember} />}
       </PagedContent>
-      {selectedMember && (
-        <ConfirmDialog
-          isOpen
-          isDestructive
-          title={`Remove ${selectedMember.displayName}?`}
-          confirmLabel="Remove"
-          isPending={removeMember.isPending}
-          onConfirm={() => removeMember.mutate({ params: { userId: selectedMember.userId } })}
-          onClose={() => setSelectedMember(null)}
-        >
-          They leave your community and can’t join it again, even with a new invite code. They keep
-          their logs and their subscription. This can’t be undone.
-        </ConfirmDialog>
-      )}
+      <ConfirmDialog
+        isOpen={selectedMember !== null}
+        isDestructive
+        title={`Remove ${selectedMember?.displayName ?? 'this member'}?`}
+        confirmLabel="Remove"
+        isPending={removeMember.isPending}
+        onConfirm={() =>
+          selectedMember && removeMember.mutate({ params: { userId: selectedMember.userId } })
+        }
+        onClose={() => setSelectedMember(null)}
+      >
+        They leave your community and can’t join it again, even with a new invite code. They keep
+        their logs and their subscription. This can’t be undone.
+      </ConfirmDialog>
     </Page>
   );
 }

@@ -1,8 +1,10 @@
 import { Alert, Stack } from '@mantine/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
+import { focusInvalidField } from '../../forms/focusInvalidField.ts';
 import { Page } from '../../ui/Page.tsx';
 import { QueryContent } from '../../ui/QueryContent.tsx';
+import { Section } from '../../ui/Section.tsx';
 import { useMovementCatalog, type MovementCatalog } from '../movements/useMovementCatalog.ts';
 import { EditorActions } from './EditorActions.tsx';
 import { BlockListSection } from './fields/BlockListSection.tsx';
@@ -10,7 +12,7 @@ import { DetailsSection } from './fields/DetailsSection.tsx';
 import { FormatSection } from './fields/FormatSection.tsx';
 import { GenerateDraftButton } from './GenerateDraftButton.tsx';
 import { WorkoutSummary } from './preview/WorkoutSummary.tsx';
-import { TextSection } from './text/TextSection.tsx';
+import { WorkoutTextField } from './text/WorkoutTextField.tsx';
 import { useWorkoutDraft, type DraftSource } from './useWorkoutDraft.ts';
 import classes from './WorkoutEditor.module.css';
 
@@ -23,6 +25,7 @@ function LoadedEditor({
   catalog,
 }: WorkoutEditorProps & { catalog: MovementCatalog }): ReactElement {
   const state = useWorkoutDraft(source, catalog);
+  const textareaRef = useRef<HTMLTextAreaElement>(null);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   // A missing format or movement is no error until the coach tries to save.
   const errors = hasTriedSaving
@@ -31,11 +34,7 @@ function LoadedEditor({
 
   function showErrors(): void {
     flushSync(() => setHasTriedSaving(true));
-    const invalidField = document.querySelector<HTMLElement>(
-      ':is(input, textarea)[aria-invalid="true"]',
-    );
-    invalidField?.scrollIntoView({ block: 'center' });
-    invalidField?.focus();
+    focusInvalidField();
   }
 
   return (
@@ -54,11 +53,14 @@ function LoadedEditor({
               Their records stay with the version that they did.
             </Alert>
           )}
-          <TextSection state={state} />
+          <Section
+            title="Workout from text"
+            description="Type or paste it as on the whiteboard. Each change refills the matching fields below."
+          >
+            <WorkoutTextField state={state} textareaRef={textareaRef} />
+          </Section>
           {/* The bar follows the text in tab order, so that a pasted workout is one Tab from Publish. */}
-          <div className={classes.actionBar}>
-            <EditorActions state={state} onInvalid={showErrors} />
-          </div>
+          <EditorActions state={state} onInvalid={showErrors} />
           <FormatSection
             timing={state.draft.timing}
             errors={errors}

@@ -4,8 +4,8 @@ import type { Workout } from '@coached/domain/workout';
 import { Anchor, Box, Group, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
-import { MovementPoster } from '../movements/MovementPoster.tsx';
 import { useMovementCatalog } from '../movements/useMovementCatalog.ts';
+import { WorkoutPoster } from './WorkoutPoster.tsx';
 
 type WorkoutLabelProps = {
   workout: Workout;
@@ -22,7 +22,7 @@ export function WorkoutLabel({ workout, isLinked = false }: WorkoutLabelProps): 
 
   return (
     <Group gap="sm" wrap="nowrap" miw={0}>
-      <MovementPoster movement={movements[0]} size={64} />
+      <WorkoutPoster workout={workout} size={64} />
       <Box miw={0}>
         {isLinked && workout.coachId !== null ? (
           <Anchor component={Link} to={`/workouts/${workout.id}`} c="inherit" fw={600}>

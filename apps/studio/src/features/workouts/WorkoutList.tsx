@@ -20,7 +20,7 @@ const EMPTY_STATE_BY_SOURCE = {
   active: {
     icon: Dumbbell,
     title: 'No workouts of your own yet',
-    description: 'Paste one into a new workout, or start from the library.',
+    description: 'Paste one the way you write it, or start from the library.',
   },
   library: NO_MATCH_STATE,
   archived: {

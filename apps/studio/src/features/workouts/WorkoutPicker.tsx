@@ -1,9 +1,12 @@
 import type { Workout } from '@coached/domain/workout';
-import { Button, Group, Modal, SegmentedControl, Stack } from '@mantine/core';
-import { Check, Plus } from 'lucide-react';
+import { Button, Group, Modal, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Check, ClipboardPaste, List, Plus } from 'lucide-react';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { listOptions } from '../../forms/listOptions.ts';
+import { QueryContent } from '../../ui/QueryContent.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
+import { useMovementCatalog } from '../movements/useMovementCatalog.ts';
+import { PasteWorkoutForm } from '../workoutEditor/PasteWorkoutForm.tsx';
 import { WorkoutLabel } from './WorkoutLabel.tsx';
 import { WorkoutList } from './WorkoutList.tsx';
 
@@ -21,7 +24,7 @@ type WorkoutPickerProps = {
   children?: ReactNode;
 };
 
-/** A dialog that searches the coach's own workouts and the library. */
+/** A dialog that searches the coach's own workouts and the library, or saves a pasted workout. */
 export function WorkoutPicker({
   isOpen,
   title,
@@ -32,6 +35,13 @@ export function WorkoutPicker({
 }: WorkoutPickerProps): ReactElement {
   const [source, setSource] = useState<keyof typeof SOURCE_LABELS>('active');
   const [search, setSearch] = useState('');
+  const [isPasting, setIsPasting] = useState(false);
+  const catalogQuery = useMovementCatalog();
+
+  function resetView(isPasteView: boolean): void {
+    setSearch('');
+    setIsPasting(isPasteView);
+  }
 
   function renderRow(workout: Workout): ReactElement {
     const isSelected = selectedIds.includes(workout.id);
@@ -59,22 +69,43 @@ export function WorkoutPicker({
       title={title}
       size={720}
       onClose={onClose}
-      onExitTransitionEnd={() => setSearch('')}
+      onExitTransitionEnd={() => resetView(false)}
     >
       <Stack>
         {children}
         <Group gap="xs">
-          <SearchInput label="Search workouts" onSearch={setSearch} />
-          <SegmentedControl
-            aria-label="Source"
-            data={listOptions(SOURCE_LABELS)}
-            value={source}
-            onChange={setSource}
-          />
+          {isPasting ? (
+            <Text c="dimmed" flex="1 1 12rem">
+              Type or paste it as on the whiteboard.
+            </Text>
+          ) : (
+            <>
+              <SearchInput label="Search workouts" onSearch={setSearch} />
+              <SegmentedControl
+                aria-label="Source"
+                data={listOptions(SOURCE_LABELS)}
+                value={source}
+                onChange={setSource}
+              />
+            </>
+          )}
+          <Button
+            variant="default"
+            leftSection={isPasting ? <List size={16} /> : <ClipboardPaste size={16} />}
+            onClick={() => resetView(!isPasting)}
+          >
+            {isPasting ? 'Back to the list' : 'Paste a workout'}
+          </Button>
         </Group>
-        <WorkoutList key={source} source={source} search={search}>
-          {renderRow}
-        </WorkoutList>
+        {isPasting ? (
+          <QueryContent query={catalogQuery}>
+            {(catalog) => <PasteWorkoutForm catalog={catalog} onSaved={onSelect} />}
+          </QueryContent>
+        ) : (
+          <WorkoutList key={source} source={source} search={search}>
+            {renderRow}
+          </WorkoutList>
+        )}
       </Stack>
     </Modal>
   );

@@ -1,11 +1,11 @@
 import type { ChallengePlan } from '@coached/domain/challengePlan';
-import { Card, Group, Text } from '@mantine/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { flushSync } from 'react-dom';
+import { focusInvalidField } from '../../../forms/focusInvalidField.ts';
 import { getBrowserTime } from '../../../ui/browserTime.ts';
 import { Page } from '../../../ui/Page.tsx';
 import { ProgressSection } from '../ProgressSection.tsx';
 import { readDraft } from './challengeDraft.ts';
-import classes from './ChallengeEditor.module.css';
 import { DetailsSection } from './DetailsSection.tsx';
 import { EditorActions, type Submission } from './EditorActions.tsx';
 import { useChallengeDraft, type DraftSource } from './useChallengeDraft.ts';
@@ -14,7 +14,7 @@ import { WeeksSection } from './WeeksSection.tsx';
 
 export function ChallengeEditor({ saved, original }: DraftSource): ReactElement {
   const draftState = useChallengeDraft({ saved, original });
-  const { draft, hasChanges, setDraft } = draftState;
+  const { draft, setDraft } = draftState;
   const suggestion = useTargetSuggestion(draft);
   const [failedSubmission, setFailedSubmission] = useState<Submission | null>(null);
 
@@ -24,17 +24,11 @@ export function ChallengeEditor({ saved, original }: DraftSource): ReactElement 
   const errors = failedSubmission
     ? readDraft(draft, { ...readOptions, ...failedSubmission }).errors
     : {};
-  const visibilityText = isPublished ? 'Published' : 'Only you can see a draft';
-
-  useEffect(() => {
-    if (failedSubmission) {
-      document.querySelector<HTMLElement>('[aria-invalid="true"], [data-invalid]')?.focus();
-    }
-  }, [failedSubmission]);
 
   function validateDraft(submission: Submission): ChallengePlan | null {
     const { plan } = readDraft(draft, { ...readOptions, ...submission });
-    setFailedSubmission(plan ? null : submission);
+    flushSync(() => setFailedSubmission(plan ? null : submission));
+    focusInvalidField();
     return plan;
   }
 
@@ -53,21 +47,15 @@ export function ChallengeEditor({ saved, original }: DraftSource): ReactElement 
           onChange={setDraft}
         />
       )}
-      <WeeksSection draft={draft} errors={errors} isEditable={isEditable} onChange={setDraft} />
+      {/* The bar precedes the weeks in tab order, because they can have hundreds of buttons. */}
       {isEditable && (
-        <Card padding="sm" shadow="md" pos="sticky" className={classes.actionBar}>
-          <Group gap="xs">
-            <Text size="sm" c="dimmed" flex={1} pl="xs">
-              {hasChanges ? 'Unsaved changes' : visibilityText}
-            </Text>
-            <EditorActions
-              draftState={draftState}
-              isPublished={isPublished}
-              validateDraft={validateDraft}
-            />
-          </Group>
-        </Card>
+        <EditorActions
+          draftState={draftState}
+          isPublished={isPublished}
+          validateDraft={validateDraft}
+        />
       )}
+      <WeeksSection draft={draft} errors={errors} isEditable={isEditable} onChange={setDraft} />
     </Page>
   );
 }

@@ -1,11 +1,10 @@
 import { saveChallengeEndpoint } from '@coached/api/endpoints/studioChallenges';
 import type { ChallengePlan } from '@coached/domain/challengePlan';
 import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { useApiMutation } from '../../../api/useApiMutation.ts';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog.tsx';
+import { ActionBar } from '../../../ui/ActionBar.tsx';
 import { PublishDialog } from './PublishDialog.tsx';
 import type { DraftState } from './useChallengeDraft.ts';
 
@@ -26,7 +25,6 @@ export function EditorActions({
   const { draft, hasChanges, discardChanges } = draftState;
   const navigate = useNavigate();
   const [planToPublish, setPlanToPublish] = useState<ChallengePlan | null>(null);
-  const [isDiscarding, discardDialog] = useDisclosure();
   const saveChallenge = useApiMutation(saveChallengeEndpoint, {
     successText: planToPublish ? 'Challenge published.' : 'Challenge saved.',
     async onSuccess() {
@@ -35,6 +33,7 @@ export function EditorActions({
       discardChanges();
     },
   });
+  const visibilityText = isPublished ? 'Published' : 'Only you can see a draft';
 
   function savePlan(plan: ChallengePlan, status: 'draft' | 'active'): void {
     saveChallenge.mutate({ params: { challengeId: draft.id }, body: { ...plan, status } });
@@ -47,16 +46,15 @@ export function EditorActions({
     }
   }
 
-  function handleDiscard(): void {
-    discardChanges();
-    discardDialog.close();
-  }
-
   return (
-    <>
-      {hasChanges && (
-        <Button variant="subtle" onClick={discardDialog.open}>
-          Discard
+    <ActionBar
+      statusText={hasChanges ? 'Unsaved' : visibilityText}
+      hasChanges={hasChanges}
+      onDiscard={discardChanges}
+    >
+      {!isPublished && (
+        <Button onClick={() => setPlanToPublish(validateDraft({ isPublishing: true }))}>
+          Publish…
         </Button>
       )}
       <Button
@@ -66,27 +64,12 @@ export function EditorActions({
       >
         {isPublished ? 'Save' : 'Save draft'}
       </Button>
-      {!isPublished && (
-        <Button onClick={() => setPlanToPublish(validateDraft({ isPublishing: true }))}>
-          Publish…
-        </Button>
-      )}
       <PublishDialog
         plan={planToPublish}
         isPending={saveChallenge.isPending}
         onPublish={(plan) => savePlan(plan, 'active')}
         onClose={() => setPlanToPublish(null)}
       />
-      <ConfirmDialog
-        isOpen={isDiscarding}
-        isDestructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        onConfirm={handleDiscard}
-        onClose={discardDialog.close}
-      >
-        Everything that you haven’t saved in this challenge is lost.
-      </ConfirmDialog>
-    </>
+    </ActionBar>
   );
 }

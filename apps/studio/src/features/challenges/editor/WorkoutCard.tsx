@@ -4,8 +4,7 @@ import { Box, Card, Group, Text } from '@mantine/core';
 import { ArrowLeft, ArrowRight, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { MovementPoster } from '../../movements/MovementPoster.tsx';
-import { useMovementCatalog } from '../../movements/useMovementCatalog.ts';
+import { WorkoutPoster } from '../../workouts/WorkoutPoster.tsx';
 
 type WorkoutCardProps = {
   workout: Workout;
@@ -20,14 +19,13 @@ export function WorkoutCard({
   isEditable,
   onChange,
 }: WorkoutCardProps): ReactElement {
-  const movement = useMovementCatalog().data?.movementById.get(workout.blocks[0]?.movementId ?? '');
   const index = weekWorkouts.indexOf(workout);
   const otherWorkouts = weekWorkouts.toSpliced(index, 1);
 
   return (
     <Card component="li" padding="xs" radius="md">
       <Group gap="xs" wrap="nowrap" align="flex-start" flex={1}>
-        <MovementPoster movement={movement} size={56} />
+        <WorkoutPoster workout={workout} size={56} />
         <Box>
           <Text size="sm" fw={600}>
             {workout.title}
