@@ -1,3 +1,4 @@
+import { getCoachProfileEndpoint } from '@coached/api/endpoints/studioProfile';
 import { connectToTestServer } from '@coached/server/test/remote/connectToTestServer';
 import { expect, test } from '@playwright/test';
 import { listAxeViolations } from './support/listAxeViolations.ts';
@@ -36,10 +37,13 @@ test('a saved name appears in the sidebar', async ({ page }) => {
 });
 
 test('the saved load unit applies to loads written without one', async ({ page }) => {
-  await openStudio(page, await server.createCoach(), '/profile');
+  const coach = await server.createCoach();
+  await openStudio(page, coach, '/profile');
   await page.getByLabel('Load unit').selectOption('Pounds');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Profile saved.')).toBeVisible();
+  await expect
+    .poll(() => coach.call(getCoachProfileEndpoint, {}))
+    .toMatchObject({ defaultLoadUnit: 'lb' });
 
   await page.goto(`${server.url}/workouts/new`);
   await page.getByLabel('Workout text').fill('For time\n30 thrusters @ 95/65');

@@ -4,7 +4,9 @@ import path from 'node:path';
 import { findFreePort } from '@coached/server/test/findFreePort';
 import { connectToTestServer } from '@coached/server/test/remote/connectToTestServer';
 import { startServerProcess } from '@coached/server/test/remote/startServerProcess';
-import { build, preview } from 'vite';
+import { build, createLogger, preview } from 'vite';
+
+const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE'];
 
 function getBuildConfig(configFile: string, outDir: string) {
   const configPath = path.resolve(import.meta.dirname, '../..', configFile);
@@ -13,6 +15,19 @@ function getBuildConfig(configFile: string, outDir: string) {
     root: path.dirname(configPath),
     logLevel: 'error',
     build: { outDir },
+  };
+}
+
+/** Omits the error that the proxy reports when a page closes while its WebSocket is open. */
+function createPreviewLogger() {
+  const logger = createLogger('warn');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!DISCONNECT_ERROR_CODES.includes(options?.error?.code)) {
+        logger.error(message, options);
+      }
+    },
   };
 }
 
@@ -25,7 +40,11 @@ export async function startPhonePreview(outputDirectory: string) {
   process.env.API_URL = connectToTestServer().url;
   const config = getBuildConfig('apps/mobile/dev/preview/vite.config.mts', outputDirectory);
   await build(config);
-  const previewServer = await preview({ ...config, preview: { port: await findFreePort() } });
+  const previewServer = await preview({
+    ...config,
+    customLogger: createPreviewLogger(),
+    preview: { port: await findFreePort() },
+  });
   process.env.PHONE_PREVIEW_URL = previewServer.resolvedUrls.local[0];
   return previewServer;
 }

@@ -6,13 +6,12 @@ export async function openPhonePreview(browser: Browser, user, contextOptions = 
   const previewUrl = process.env.PHONE_PREVIEW_URL;
   const auth = { formatVersion: 1, credentials: user, unrevokedRefreshTokens: [] };
   const localStorage = [{ name: 'secrets/auth', value: JSON.stringify(auth) }];
-  const context = await browser.newContext({
+  const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
     ...contextOptions,
   });
-  await context.clock.setSystemTime(connectToTestServer().getNowMs());
-  const page = await context.newPage();
+  await page.clock.setSystemTime(connectToTestServer().getNowMs());
   await page.goto(previewUrl);
   return page;
 }
