@@ -10,20 +10,14 @@ import { addStudioReportRoutes } from './reports/routes.ts';
 import { addStudioSessionRoutes } from './session/routes.ts';
 import { addStudioWorkoutRoutes } from './workouts/routes.ts';
 
-const AREA_REGISTRATIONS: ((router: Router, services: Services) => void)[] = [
-  addStudioChallengeRoutes,
-  addStudioHomeRoutes,
-  addStudioMemberRoutes,
-  addStudioMovementRoutes,
-  addStudioPickRoutes,
-  addStudioProfileRoutes,
-  addStudioReportRoutes,
-  addStudioSessionRoutes,
-  addStudioWorkoutRoutes,
-];
-
 export function addStudioRoutes(router: Router, services: Services): void {
-  for (const addAreaRoutes of AREA_REGISTRATIONS) {
-    addAreaRoutes(router, services);
-  }
+  addStudioChallengeRoutes(router);
+  addStudioHomeRoutes(router);
+  addStudioMemberRoutes(router);
+  addStudioMovementRoutes(router);
+  addStudioPickRoutes(router);
+  addStudioProfileRoutes(router);
+  addStudioReportRoutes(router);
+  addStudioSessionRoutes(router, services);
+  addStudioWorkoutRoutes(router);
 }

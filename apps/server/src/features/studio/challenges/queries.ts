@@ -36,7 +36,7 @@ export async function deleteChallenge(database: Database, challengeId: string): 
   await database.deleteFrom('challenges').where('id', '=', challengeId).execute();
 }
 
-/** Maps each of `workoutIds` that has been replaced to the id of its current version. */
+/** Maps each of `workoutIds` to the id of its replacement, or to null when it has none. */
 export async function getReplacementIds(
   database: Database,
   workoutIds: string[],
