@@ -4,7 +4,7 @@ import {
   type LeaderboardScope,
 } from '@coached/api/endpoints/leaderboard';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../account/account.ts';
 import { useApiQuery } from '../../sync/apiQueries.ts';
@@ -18,28 +18,39 @@ import { ListContent } from '../../ui/scrolling.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { LeaderboardRow } from './LeaderboardRow.tsx';
 
-/** The rows that fit on the smallest phone. An own row below them is also pinned under the list. */
-const VISIBLE_ROW_COUNT = 5;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 const EMPTY_MESSAGE_BY_SCOPE = {
   friends: 'Add friends to compare your streaks.',
   teammates: 'Teammates are the other members of your coach’s community.',
 };
 
+/** The member's own row is pinned under the list whenever the list does not show it. */
 export function Ranking({ scope }: { scope: LeaderboardScope }): ReactElement {
   const { userId } = useAccount();
   const refresh = usePullToRefresh();
   const query = useApiQuery(getLeaderboardEndpoint, { query: { scope } }, { staleTime: 0 });
+  const [isOwnRowViewable, setIsOwnRowViewable] = useState(true);
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: { key: string }[] }) =>
+      setIsOwnRowViewable(viewableItems.some(({ key }) => key === userId)),
+    [userId],
+  );
   if (!query.data) {
     return <QueryPlaceholder query={query} />;
   }
   const entries = query.data.items;
-  const pinnedEntry = entries.slice(VISIBLE_ROW_COUNT).find((entry) => entry.userId === userId);
+  const listedEntries = scope === 'teammates' ? entries.slice(0, TOP_TEAMMATE_COUNT) : entries;
+  const ownEntry = entries.find((entry) => entry.userId === userId);
+  const isOwnRowPinned =
+    ownEntry !== undefined && !(listedEntries.includes(ownEntry) && isOwnRowViewable);
 
   return (
     <>
       <ListContent
-        data={scope === 'teammates' ? entries.slice(0, TOP_TEAMMATE_COUNT) : entries}
+        data={listedEntries}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
         refresh={refresh}
         keyExtractor={(entry) => entry.userId}
         renderItem={({ item }) => <LeaderboardRow entry={item} />}
@@ -62,9 +73,9 @@ export function Ranking({ scope }: { scope: LeaderboardScope }): ReactElement {
           ) : undefined
         }
       />
-      {pinnedEntry && (
+      {isOwnRowPinned && (
         <View style={{ paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small }}>
-          <LeaderboardRow entry={pinnedEntry} />
+          <LeaderboardRow entry={ownEntry} />
         </View>
       )}
     </>
