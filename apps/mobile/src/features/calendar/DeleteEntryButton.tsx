@@ -11,7 +11,7 @@ export function DeleteEntryButton({ entry }: { entry: CalendarEntry }): ReactEle
   const { title } = entry.workout;
   const account = useAccount();
   const { closeScreen } = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const deleteEntry = (): void => {
     enqueueScheduleWrite(account, deleteScheduleEntryWrite, { id: entry.id, title });
@@ -19,15 +19,20 @@ export function DeleteEntryButton({ entry }: { entry: CalendarEntry }): ReactEle
   };
   return (
     <>
-      <IconButton icon={Trash} color="danger" label="Delete" onPress={() => setIsAsking(true)} />
-      {isAsking && (
+      <IconButton
+        icon={Trash}
+        color="danger"
+        label="Delete"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
         <ConfirmSheet
           title="Delete this entry?"
           message={`“${title}” leaves your calendar and its reminder is cancelled. Your logs stay.`}
           confirmLabel="Delete entry"
           isDestructive
           onConfirm={deleteEntry}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -17,6 +17,7 @@ import { ListContent } from '../../ui/scrolling.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useChallengeSteps } from '../challenges/useChallengeStep.ts';
 import { useCommunity, usePicks } from '../coaches/communityState.ts';
 import { generatedWorkoutsAtom } from '../generate/generatedWorkoutWrites.ts';
 import { WorkoutCard } from '../workouts/WorkoutCard.tsx';
@@ -30,7 +31,9 @@ function useSuggestions(): Suggestion[] {
   const picks = usePicks(useCommunity().community?.coach?.id).data?.items ?? [];
   const generatedWorkouts = useAtomValue(generatedWorkoutsAtom);
   const entries = useAtomValue(scheduleAtom);
+  const challengeSteps = useChallengeSteps();
   const suggestions = [
+    ...challengeSteps,
     ...picks.map(({ workout }) => ({ workout, reason: 'Coach’s pick' })),
     ...generatedWorkouts.map((workout) => ({ workout, reason: 'Generated' })),
     ...entries.map(({ workout }) => ({ workout, reason: 'From your calendar' })).reverse(),

@@ -9,8 +9,8 @@ import { logsAtom } from '../logs/logsAtom.ts';
 import type { NextStep } from '../today/nextStep.ts';
 import { useJoinedChallengesOn } from './challengeState.ts';
 
-/** Returns the first uncompleted workout in the current week of any joined challenge. */
-export function useChallengeStep(): NextStep | null {
+/** Returns the uncompleted workouts in the current week of each joined challenge. */
+export function useChallengeSteps(): NextStep[] {
   const { apiClient } = useAccount();
   const today = useAtomValue(todayAtom);
   const logs = useAtomValue(logsAtom);
@@ -25,10 +25,13 @@ export function useChallengeStep(): NextStep | null {
   const currentWeeks = challengeQueries.flatMap(
     ({ data: challenge }) => challenge?.schedule[countUnlockedWeeks(challenge, today) - 1] ?? [],
   );
-  const steps = currentWeeks.flatMap(({ weekIndex, unlockDate, workouts }) =>
+  return currentWeeks.flatMap(({ weekIndex, unlockDate, workouts }) =>
     workouts
       .filter(({ id }) => !isWeekWorkoutCompleted({ workoutId: id, unlockDate }, logs))
       .map((workout) => ({ reason: `Challenge, week ${weekIndex + 1}`, workout })),
   );
-  return steps[0] ?? null;
+}
+
+export function useChallengeStep(): NextStep | null {
+  return useChallengeSteps()[0] ?? null;
 }

@@ -34,33 +34,45 @@ function ColumnLabel({ text, color, offsetY }: ColumnLabelProps): ReactElement {
   );
 }
 
+function TrendChart({ weeks }: { weeks: TrainingWeek[] }): ReactElement {
+  const minuteCounts = weeks.map(({ minuteCount }) => minuteCount);
+  return (
+    <Column gap="tiny" accessible role="img" aria-label={weeks.map(describeWeek).join('. ')}>
+      <Row gap="none">
+        {weeks.map(({ weekStart, minuteCount }) => (
+          <ColumnLabel
+            key={weekStart}
+            text={String(minuteCount)}
+            color="text"
+            offsetY={CHART_HEIGHT - calculateBarHeight(minuteCount, minuteCounts, CHART_HEIGHT)}
+          />
+        ))}
+      </Row>
+      <ChartCanvas
+        layOutShapes={(size) => layOutTrendBars(minuteCounts, size)}
+        style={{ height: CHART_HEIGHT }}
+      />
+      <Row gap="none">
+        {weeks.map(({ weekStart }) => (
+          <ColumnLabel key={weekStart} text={formatLocalDate(weekStart, 'MMM[\n]D')} />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
 export function WeeklyTrend(): ReactElement {
   const weeks = useAtomValue(trainingWeeksAtom).slice(-TREND_WEEK_COUNT);
-  const minuteCounts = weeks.map(({ minuteCount }) => minuteCount);
   return (
     <Section title="Weekly minutes">
       <Card>
-        <Column gap="tiny" accessible role="img" aria-label={weeks.map(describeWeek).join('. ')}>
-          <Row gap="none">
-            {weeks.map(({ weekStart, minuteCount }) => (
-              <ColumnLabel
-                key={weekStart}
-                text={String(minuteCount)}
-                color="text"
-                offsetY={CHART_HEIGHT - calculateBarHeight(minuteCount, minuteCounts, CHART_HEIGHT)}
-              />
-            ))}
-          </Row>
-          <ChartCanvas
-            layOutShapes={(size) => layOutTrendBars(minuteCounts, size)}
-            style={{ height: CHART_HEIGHT }}
-          />
-          <Row gap="none">
-            {weeks.map(({ weekStart }) => (
-              <ColumnLabel key={weekStart} text={formatLocalDate(weekStart, 'MMM[\n]D')} />
-            ))}
-          </Row>
-        </Column>
+        {weeks.some(({ minuteCount }) => minuteCount > 0) ? (
+          <TrendChart weeks={weeks} />
+        ) : (
+          <AppText color="muted">
+            Log a workout or an activity to start your {TREND_WEEK_COUNT}-week trend.
+          </AppText>
+        )}
       </Card>
     </Section>
   );

@@ -21,20 +21,15 @@ export function RecordSummary({
   const movementById = useMovementById();
   return (
     <>
-      <Row>
+      <Row gap="none" isWrapping style={styles.line}>
         <AppText variant="strong" style={styles.name}>
           {movementId === null ? log.title : getMovementName(movementById, movementId)}
         </AppText>
-        <AppText
-          variant="cardTitle"
-          color="record"
-          maxFontSizeMultiplier={1.4}
-          style={styles.value}
-        >
+        <AppText variant="cardTitle" color="record" maxFontSizeMultiplier={1.4}>
           {formatRecord(record, loadUnit)}
         </AppText>
       </Row>
-      <Row gap="none" isWrapping style={styles.details}>
+      <Row gap="none" isWrapping style={styles.line}>
         <AppText variant="secondary">{caption}</AppText>
         <AppText variant="secondary" color={record.previousResult ? 'success' : 'muted'}>
           {formatImprovement(record, loadUnit)}
@@ -45,7 +40,7 @@ export function RecordSummary({
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
-  details: { justifyContent: 'space-between', columnGap: SPACING.medium },
+  // With large text the value wraps to its own line, before a word of the name would break.
+  name: { flex: 1, minWidth: '50%' },
+  line: { justifyContent: 'space-between', columnGap: SPACING.medium },
 });
