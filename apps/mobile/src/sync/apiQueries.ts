@@ -16,6 +16,8 @@ type QueryOptions = {
   /** Keeps the response out of the persisted cache, as for a search. */
   isTransient?: boolean;
   staleTime?: number;
+  refetchOnReconnect?: boolean;
+  refetchOnWindowFocus?: boolean;
 };
 
 /** Without `input`, the key matches every query of `endpoint`. */

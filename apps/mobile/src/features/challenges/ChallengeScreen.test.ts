@@ -45,6 +45,17 @@ test('a join in airplane mode shows at once and reaches the server later', async
   await waitUntilSynced(phone, member);
 
   expect(await getProgress()).toMatchObject({ participantCount: 1 });
+  expect(await screen.findByText('You’re in')).toBeOnTheScreen();
+});
+
+test('a week that unlocks while the phone is offline asks for a connection', async () => {
+  const challenge = await createTestChallenge(server, { startDate: '2027-01-04' });
+  const phone = await openChallengeAs(await challenge.createParticipant());
+  await phone.setOnline(false);
+
+  await phone.setTime('2027-01-18T08:00:00Z');
+
+  expect(await screen.findByText('Connect to load this week’s workouts')).toBeOnTheScreen();
 });
 
 test('a join that the server refuses is shown', async () => {

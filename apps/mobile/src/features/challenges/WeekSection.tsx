@@ -46,7 +46,9 @@ export function WeekSection({
   const [isExpanded = isCurrent, setIsExpanded] = useState<boolean>();
   const dateText = formatLocalDate(unlockDate, 'ddd, MMM D');
   if (week.isLocked) {
-    return <WeekHeader week={week} details={`Unlocks ${dateText}`} icon={Lock} />;
+    // A response from before the unlock date has no workouts for the current week.
+    const lockText = isCurrent ? 'Connect to load this week’s workouts' : `Unlocks ${dateText}`;
+    return <WeekHeader week={week} details={lockText} icon={Lock} />;
   }
 
   const completedWorkouts = workouts.filter(({ id }) =>

@@ -11,7 +11,7 @@ import { usePagedApiQuery } from '../../sync/apiQueries.ts';
 import { isEntryOf, isPendingEntry, writeQueueAtom } from '../../sync/writeQueue.ts';
 import { useCommunity } from '../coaches/communityState.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
-import { joinChallengeWrite, joinedChallengeIdsAtom } from './challengeWrites.ts';
+import { joinChallengeWrite } from './challengeWrites.ts';
 
 export function useChallenges(coachId: string | undefined): UseInfiniteQueryResult<Challenge[]> {
   return usePagedApiQuery(
@@ -22,13 +22,11 @@ export function useChallenges(coachId: string | undefined): UseInfiniteQueryResu
 
 /** The result counts a queued join too. */
 export function useHasJoined(): (challenge: Challenge) => boolean {
-  const confirmedIds = useAtomValue(joinedChallengeIdsAtom);
   const queuedIds = useAtomValue(writeQueueAtom)
     .filter((entry) => isEntryOf(joinChallengeWrite, entry))
     .filter(isPendingEntry)
     .map(({ input }) => input.challengeId);
-  return ({ id, ownTotal }) =>
-    ownTotal !== null || confirmedIds.includes(id) || queuedIds.includes(id);
+  return ({ id, ownTotal }) => ownTotal !== null || queuedIds.includes(id);
 }
 
 /** Returns the challenges of the member's community to which a log on `date` adds. */

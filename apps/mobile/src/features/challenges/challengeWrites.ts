@@ -2,19 +2,25 @@ import {
   getChallengeEndpoint,
   joinChallengeEndpoint,
   listChallengesEndpoint,
+  type Challenge,
 } from '@coached/api/endpoints/challenges';
 import { z } from 'zod';
 import type { Account } from '../../account/account.ts';
-import { invalidateEndpoints } from '../../sync/apiQueries.ts';
-import { createStoredAtom } from '../../sync/createStoredAtom.ts';
+import { getQueryKey } from '../../sync/apiQueries.ts';
+import { updateCachedPages, updateCachedResponses } from '../../sync/updateCachedResponses.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';
 import { storeProgress } from './latestProgress.ts';
 
-/** The joins that the server has confirmed to this phone, which a cached response can predate. */
-export const joinedChallengeIdsAtom = createStoredAtom<string[]>('joinedChallengeIds', []);
+export const CHALLENGE_ENDPOINTS = [listChallengesEndpoint, getChallengeEndpoint];
 
-export function invalidateChallenges(account: Account): void {
-  void invalidateEndpoints(account, [listChallengesEndpoint, getChallengeEndpoint]);
+/** Marks the cached challenge as joined. `useOwnTotal` calculates the member's part from their logs. */
+async function storeJoin(account: Account, challengeId: string): Promise<void> {
+  const markJoined = <T extends Challenge>(challenge: T): T =>
+    challenge.id === challengeId ? { ...challenge, ownTotal: challenge.ownTotal ?? 0 } : challenge;
+  await updateCachedResponses(account, getChallengeEndpoint, markJoined);
+  await updateCachedPages<Challenge>(account, getQueryKey(listChallengesEndpoint), (challenges) =>
+    challenges.map(markJoined),
+  );
 }
 
 export const joinChallengeWrite = defineWrite({
@@ -22,11 +28,11 @@ export const joinChallengeWrite = defineWrite({
   inputSchema: z.object({ challengeId: z.uuid(), title: z.string() }),
   describe: ({ title }) => `Join the challenge “${title}”`,
   async send(account, { challengeId }) {
-    const { apiClient, store } = account;
-    const progress = await apiClient.call(joinChallengeEndpoint, { params: { challengeId } });
+    const progress = await account.apiClient.call(joinChallengeEndpoint, {
+      params: { challengeId },
+    });
     storeProgress(account, challengeId, progress);
-    store.set(joinedChallengeIdsAtom, [...store.get(joinedChallengeIdsAtom), challengeId]);
-    invalidateChallenges(account);
+    await storeJoin(account, challengeId);
   },
 });
 

@@ -5,7 +5,8 @@ import {
 } from '@coached/api/endpoints/coachMessages';
 import { useAtomValue } from 'jotai';
 import { z } from 'zod';
-import { getQueryKey, setCachedResponse, useApiQuery } from '../../sync/apiQueries.ts';
+import { useApiQuery } from '../../sync/apiQueries.ts';
+import { updateCachedResponses } from '../../sync/updateCachedResponses.ts';
 import { defineWrite } from '../../sync/write.ts';
 import { isEntryOf, writeQueueAtom } from '../../sync/writeQueue.ts';
 
@@ -15,13 +16,9 @@ export const dismissCoachMessageWrite = defineWrite({
   describe: () => 'Dismiss your coach’s message',
   async send(account, { messageId }) {
     await account.apiClient.call(dismissCoachMessageEndpoint, { params: { messageId } });
-    const queryKey = getQueryKey(getCoachMessageEndpoint, {});
-    const cached = account.queryClient.getQueryData<{ message: CoachMessage | null }>(queryKey);
-    if (cached?.message?.id === messageId) {
-      setCachedResponse(account, getCoachMessageEndpoint, {}, { message: null });
-    }
-    // A newer message may have arrived while the dismissal was queued.
-    void account.queryClient.invalidateQueries({ queryKey });
+    await updateCachedResponses(account, getCoachMessageEndpoint, ({ message }) => ({
+      message: message?.id === messageId ? null : message,
+    }));
   },
 });
 

@@ -1,7 +1,7 @@
 import type { Post } from '@coached/domain/feed/post';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Users from 'lucide-react-native/icons/users';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { useNavigation } from '../../navigation/useNavigation.ts';
 import { OfflineBanner } from '../../sync/OfflineBanner.tsx';
@@ -34,8 +34,9 @@ function EmptyFeed(): ReactElement {
 }
 
 export function Feed(): ReactElement {
-  const { posts, query } = usePosts();
-  const { newPostCount, refresh } = useFeedUpdates(query.data?.[0]?.logId);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { posts, query } = usePosts(isScrolled);
+  const { newPostCount, refresh } = useFeedUpdates(query.data?.[0]?.createdAt, isScrolled);
   const listRef = useRef<FlatList<Post>>(null);
 
   const showNewPosts = (): void => {
@@ -50,6 +51,7 @@ export function Feed(): ReactElement {
         query={query}
         data={posts}
         refresh={refresh}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.section)}
         keyExtractor={({ logId }) => logId}
         renderItem={({ item }) => <PostCard post={item} hasCommentButton />}
         ListHeaderComponent={

@@ -11,7 +11,13 @@ import {
 import type { Post, PostComment } from '@coached/domain/feed/post';
 import type { Account } from '../../account/account.ts';
 import { getQueryKey, invalidateEndpoints } from '../../sync/apiQueries.ts';
-import { updateCachedData, updateCachedPages, type CachedPages } from './updateCachedData.ts';
+import {
+  updateCachedPages,
+  updateCachedResponses,
+  type CachedPages,
+} from '../../sync/updateCachedResponses.ts';
+
+export const FEED_ENDPOINTS = [listFeedEndpoint, getPostEndpoint, listCommentsEndpoint];
 
 function updateCachedComments(account: Account, change: FeedChange): Promise<void> {
   if (change.type !== 'add_comment') {
@@ -33,19 +39,19 @@ export async function storeFeedChange(account: Account, change: FeedChange): Pro
   await updateCachedPages<Post>(account, getQueryKey(listFeedEndpoint), (posts) =>
     applyChangeToPosts(posts, change),
   );
-  await updateCachedData<Post>(
+  await updateCachedResponses(
     account,
-    getQueryKey(getPostEndpoint),
+    getPostEndpoint,
     (post) => applyChangeToPosts([post], change)[0] ?? post,
   );
   await updateCachedComments(account, change);
 }
 
 export function invalidateFeed(account: Account): void {
-  void invalidateEndpoints(account, [listFeedEndpoint, getPostEndpoint, listCommentsEndpoint]);
+  void invalidateEndpoints(account, FEED_ENDPOINTS);
 }
 
-/** A refetch requests every cached page in turn, so a feed that restarts at the top keeps only one. */
+/** A refetch requests every cached page in turn, so a feed at its top keeps only one. */
 export function truncateCachedFeed({ queryClient }: Account): void {
   queryClient.setQueriesData<CachedPages<Post>>(
     { queryKey: getQueryKey(listFeedEndpoint) },

@@ -18,6 +18,7 @@ const FEED_WRITES: FeedWrite[] = [...reactionWrites, reportContentWrite, blockMe
 
 /** Other members change these responses at any time, so each screen refetches when it opens. */
 const ALWAYS_STALE = { staleTime: 0 };
+const NO_BACKGROUND_REFETCH = { refetchOnReconnect: false, refetchOnWindowFocus: false };
 
 const pendingChangesAtom = atom((get) =>
   get(writeQueueAtom)
@@ -27,8 +28,16 @@ const pendingChangesAtom = atom((get) =>
     ),
 );
 
-export function usePosts(): { posts: Post[]; query: UseInfiniteQueryResult<Post[]> } {
-  const query = usePagedApiQuery(listFeedEndpoint, { query: {} }, ALWAYS_STALE);
+/** A refetch inserts new posts at the top, so none starts by itself while `isScrolled`. */
+export function usePosts(isScrolled: boolean): {
+  posts: Post[];
+  query: UseInfiniteQueryResult<Post[]>;
+} {
+  const query = usePagedApiQuery(
+    listFeedEndpoint,
+    { query: {} },
+    { ...ALWAYS_STALE, ...(isScrolled && NO_BACKGROUND_REFETCH) },
+  );
   const changes = useAtomValue(pendingChangesAtom);
   return { posts: changes.reduce(applyChangeToPosts, query.data ?? []), query };
 }
@@ -36,7 +45,11 @@ export function usePosts(): { posts: Post[]; query: UseInfiniteQueryResult<Post[
 /** Uses the feed's copy of the post until the first response, so every cached post opens offline. */
 export function usePost(logId: string): { post: Post | undefined; query: UseQueryResult } {
   const query = useApiQuery(getPostEndpoint, { params: { logId } }, ALWAYS_STALE);
-  const feedQuery = usePagedApiQuery(listFeedEndpoint, { query: {} }, { staleTime: Infinity });
+  const feedQuery = usePagedApiQuery(
+    listFeedEndpoint,
+    { query: {} },
+    { staleTime: Infinity, ...NO_BACKGROUND_REFETCH },
+  );
   const changes = useAtomValue(pendingChangesAtom);
   const serverPost = query.data ?? feedQuery.data?.find((post) => post.logId === logId);
   if (!serverPost || hasErrorCode(query.error, 'not_found')) {

@@ -1,38 +1,26 @@
 import { getAnnouncementEndpoint } from '@coached/api/endpoints/announcement';
 import { listFeedEndpoint } from '@coached/api/endpoints/feed';
+import type { Timestamp } from '@coached/domain/zonedTime';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useAccount } from '../../account/account.ts';
 import { invalidateEndpoints } from '../../sync/apiQueries.ts';
 import type { PullToRefresh } from '../../ui/scrolling.tsx';
 import { useLiveMessages } from '../live/useLiveMessages.ts';
-import { syncedLogsAtom } from '../logs/syncedLogs.ts';
-import { invalidateFeed, truncateCachedFeed } from './feedCache.ts';
-
-/** Counts the posts that were announced since `firstLogId` became the first post of the feed. */
-function useNewPostCount(firstLogId: string | undefined): [count: number, reset: () => void] {
-  const [announced, setAnnounced] = useState({ firstLogId, postCount: 0 });
-  if (announced.firstLogId !== firstLogId) {
-    setAnnounced({ firstLogId, postCount: 0 });
-  }
-  useLiveMessages((message) => {
-    if (message.type === 'new_posts') {
-      setAnnounced((previous) => ({
-        ...previous,
-        postCount: previous.postCount + message.postCount,
-      }));
-    }
-  });
-  return [announced.postCount, () => setAnnounced({ firstLogId, postCount: 0 })];
-}
+import { useRefetchAfterLogSync } from '../logs/useRefetchAfterLogSync.ts';
+import { FEED_ENDPOINTS, invalidateFeed, truncateCachedFeed } from './feedCache.ts';
+import { useNewPostCount } from './useNewPostCount.ts';
 
 /** The member's own logs update the feed at once. Other members' posts wait for `refresh`. */
-export function useFeedUpdates(firstLogId: string | undefined): {
+export function useFeedUpdates(
+  newestCreatedAt: Timestamp | undefined,
+  isScrolled: boolean,
+): {
   newPostCount: number;
   refresh: PullToRefresh;
 } {
   const account = useAccount();
-  const [newPostCount, resetNewPostCount] = useNewPostCount(firstLogId);
+  const { newPostCount, resetNewPostCount } = useNewPostCount(newestCreatedAt, isScrolled);
   const { isPending, mutate } = useMutation({
     mutationFn: () => {
       resetNewPostCount();
@@ -42,10 +30,14 @@ export function useFeedUpdates(firstLogId: string | undefined): {
   });
 
   // A layout effect runs before the feed's query starts its refetch on mount.
-  useLayoutEffect(() => truncateCachedFeed(account), [account]);
-  useEffect(() => account.store.sub(syncedLogsAtom, () => invalidateFeed(account)), [account]);
+  useLayoutEffect(() => {
+    if (!isScrolled) {
+      truncateCachedFeed(account);
+    }
+  }, [account, isScrolled]);
+  useRefetchAfterLogSync(FEED_ENDPOINTS);
   useLiveMessages((message) => {
-    if (message.type === 'resync') {
+    if (message.type === 'resync' && !isScrolled) {
       invalidateFeed(account);
     }
   });

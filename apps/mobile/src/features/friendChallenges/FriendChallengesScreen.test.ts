@@ -23,7 +23,7 @@ async function openReceivedChallenge() {
   const challenge = await sendFriendChallenge(ana, ben, workout.id);
   const phone = await launchAs(ben);
   await openTab('Community');
-  await openTab('Friends');
+  await openTab('Friends (1)');
   await pressButton('Friend challenges (1 new)');
   await screen.findByText('Ana Silva challenged you');
   return { ana, ben, phone, challenge };

@@ -9,15 +9,13 @@ import {
 import { friendChallengeAnswerSchema } from '@coached/domain/friendChallenge';
 import unionBy from 'lodash/unionBy';
 import type { Account } from '../../account/account.ts';
-import { getQueryKey, invalidateEndpoints } from '../../sync/apiQueries.ts';
+import { updateCachedResponses } from '../../sync/updateCachedResponses.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';
 
-function storeChallenge(account: Account, challenge: FriendChallenge): void {
-  account.queryClient.setQueryData<{ items: FriendChallenge[] }>(
-    getQueryKey(listFriendChallengesEndpoint, {}),
-    (response) => ({ items: unionBy([challenge], response?.items, 'id') }),
-  );
-  void invalidateEndpoints(account, [listFriendChallengesEndpoint]);
+function storeChallenge(account: Account, challenge: FriendChallenge): Promise<void> {
+  return updateCachedResponses(account, listFriendChallengesEndpoint, ({ items }) => ({
+    items: unionBy([challenge], items, 'id'),
+  }));
 }
 
 export const sendFriendChallengeWrite = defineWrite({
@@ -29,7 +27,7 @@ export const sendFriendChallengeWrite = defineWrite({
       params: { friendChallengeId: id },
       body: { toId, workoutId: workout.id },
     });
-    storeChallenge(account, challenge);
+    await storeChallenge(account, challenge);
   },
 });
 
@@ -44,7 +42,7 @@ export const answerFriendChallengeWrite = defineWrite({
     const endpoint =
       answer === 'accepted' ? acceptFriendChallengeEndpoint : declineFriendChallengeEndpoint;
     const params = { friendChallengeId: id };
-    storeChallenge(account, await account.apiClient.call(endpoint, { params }));
+    await storeChallenge(account, await account.apiClient.call(endpoint, { params }));
   },
 });
 

@@ -11,10 +11,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
-import { useEffect } from 'react';
-import { useAccount, type Account } from '../../account/account.ts';
+import { useAccount } from '../../account/account.ts';
 import { deviceTimeAtom } from '../../account/timeAtoms.ts';
-import { getQueryKey, useApiQuery } from '../../sync/apiQueries.ts';
+import { useApiQuery } from '../../sync/apiQueries.ts';
 import {
   isEntryOf,
   isPendingEntry,
@@ -23,8 +22,11 @@ import {
 } from '../../sync/writeQueue.ts';
 import { isFriendRemoval } from '../friends/useRelatedMembers.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
-import { syncedLogsAtom } from '../logs/syncedLogs.ts';
+import { useRefetchAfterLogSync } from '../logs/useRefetchAfterLogSync.ts';
 import { answerFriendChallengeWrite, sendFriendChallengeWrite } from './friendChallengeWrites.ts';
+
+/** A log can change a challenge's status and results. */
+const LOG_DEPENDENT_ENDPOINTS = [listFriendChallengesEndpoint];
 
 function applyEntry(challenges: FriendChallenge[], entry: WriteEntry): FriendChallenge[] {
   if (isEntryOf(sendFriendChallengeWrite, entry)) {
@@ -42,34 +44,28 @@ function applyEntry(challenges: FriendChallenge[], entry: WriteEntry): FriendCha
   return challenges;
 }
 
-async function refetchChallenges({ queryClient }: Account): Promise<void> {
-  const queryKey = getQueryKey(listFriendChallengesEndpoint);
-  // Invalidation alone would keep a first request that is still in flight.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-}
-
 /** `challenges` is newest first, and reflects the queued writes, the member's logs and the time. */
 export function useFriendChallenges(): { challenges: FriendChallenge[]; query: UseQueryResult } {
-  const account = useAccount();
+  const { userId } = useAccount();
   const { nowMs } = useAtomValue(deviceTimeAtom);
   const logs = useAtomValue(logsAtom);
   const entries = useAtomValue(writeQueueAtom).filter(isPendingEntry);
   const query = useApiQuery(listFriendChallengesEndpoint, {}, { staleTime: 0 });
-
-  // A synced log can change a challenge's status and results.
-  useEffect(
-    () => account.store.sub(syncedLogsAtom, () => void refetchChallenges(account)),
-    [account],
-  );
+  useRefetchAfterLogSync(LOG_DEPENDENT_ENDPOINTS);
 
   const challenges = entries.reduce(applyEntry, query.data?.items ?? []).map((challenge) => {
     const isCompleted =
-      challenge.toId === account.userId &&
+      challenge.toId === userId &&
       isOpenStatus(challenge.status) &&
       logs.some((log) => isCompletingLog(challenge, log));
     const status = isCompleted ? 'completed' : getFriendChallengeStatus(challenge, nowMs);
     return { ...challenge, status };
   });
   return { challenges: orderBy(challenges, ['expiresAt', 'id'], 'desc'), query };
+}
+
+export function useUnansweredChallengeCount(): number {
+  const { userId } = useAccount();
+  const { challenges } = useFriendChallenges();
+  return challenges.filter(({ toId, status }) => toId === userId && status === 'sent').length;
 }

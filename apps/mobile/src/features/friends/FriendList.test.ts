@@ -6,12 +6,13 @@ import {
   insertTeammateStreaks,
   listFriendships,
 } from '@coached/server/test/friendFixtures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   enterText,
   launchAs,
   openTab,
   pressButton,
+  pressControl,
   waitUntilSynced,
 } from '../../../test/actions.ts';
 import { server } from '../../../test/server.ts';
@@ -19,7 +20,7 @@ import { server } from '../../../test/server.ts';
 async function openFriendsAs(user) {
   const phone = await launchAs(user);
   await openTab('Community');
-  await openTab('Friends');
+  await pressControl('tab', /^Friends/);
   return phone;
 }
 
@@ -36,6 +37,16 @@ test('a member finds another by name and sends a request', async () => {
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   expect(await listFriendships(addressee)).toMatchObject([{ relation: 'incoming' }]);
+});
+
+test('the Friends segment counts an unanswered request', async () => {
+  const { ana, ben } = await createMemberPair(server);
+  await addFriend(ana, ben);
+  await launchAs(ben);
+
+  await openTab('Community');
+
+  expect(await screen.findByRole('tab', { name: 'Friends (1)' })).toBeOnTheScreen();
 });
 
 test('a request that is accepted offline shows at once, and is sent after reconnecting', async () => {
@@ -115,6 +126,33 @@ describe('the leaderboard', () => {
 
     expect(await screen.findByLabelText('Rank 1: Ana Silva, streak of 1 week')).toBeOnTheScreen();
     expect(screen.getByLabelText('Rank 2: You, streak of 0 weeks')).toBeOnTheScreen();
+  });
+
+  /** Opens a list in which the member has rank 7. */
+  async function openTeammates() {
+    const { coachId } = await server.createCoach();
+    await insertTeammateStreaks(server, { coachId, memberCount: 6, streakWeekCount: 9 });
+    const member = await server.createMember({ coachId });
+    await openFriendsAs(member);
+    await pressButton('Leaderboard');
+    await openTab('Teammates');
+    return { member, ownRow: await screen.findByLabelText(/^Rank 7: You/) };
+  }
+
+  test('shows the own row once while it is in the viewport', async () => {
+    const { member, ownRow } = await openTeammates();
+
+    await fireEvent(ownRow, 'viewableItemsChanged', { viewableItems: [{ key: member.userId }] });
+
+    expect(screen.getAllByLabelText(/^Rank 7: You/)).toHaveLength(1);
+  });
+
+  test('pins a copy of the own row while it is outside the viewport', async () => {
+    const { ownRow } = await openTeammates();
+
+    await fireEvent(ownRow, 'viewableItemsChanged', { viewableItems: [] });
+
+    expect(screen.getAllByLabelText(/^Rank 7: You/)).toHaveLength(2);
   });
 
   test('shows the own rank below the top teammates', async () => {

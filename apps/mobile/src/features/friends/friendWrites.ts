@@ -4,13 +4,13 @@ import {
   addFriendEndpoint,
   listFriendshipsEndpoint,
   removeFriendEndpoint,
-  type RelatedMember,
 } from '@coached/api/endpoints/friends';
 import { getLeaderboardEndpoint } from '@coached/api/endpoints/leaderboard';
 import type { FriendRelation } from '@coached/domain/friendship';
 import { publicMemberSchema, type PublicMember } from '@coached/domain/publicMember';
 import type { Account } from '../../account/account.ts';
-import { getQueryKey, invalidateEndpoints } from '../../sync/apiQueries.ts';
+import { invalidateEndpoints } from '../../sync/apiQueries.ts';
+import { updateCachedResponses } from '../../sync/updateCachedResponses.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';
 import { setRelation } from './setRelation.ts';
 
@@ -21,15 +21,14 @@ const DEPENDENT_ENDPOINTS = [
   listFeedEndpoint,
 ];
 
-function storeRelation(
+export async function storeRelation(
   account: Account,
   member: PublicMember,
   relation: FriendRelation | null,
-): void {
-  account.queryClient.setQueryData<{ items: RelatedMember[] }>(
-    getQueryKey(listFriendshipsEndpoint, {}),
-    (response) => response && { items: setRelation(response.items, member, relation) },
-  );
+): Promise<void> {
+  await updateCachedResponses(account, listFriendshipsEndpoint, ({ items }) => ({
+    items: setRelation(items, member, relation),
+  }));
   void invalidateEndpoints(account, DEPENDENT_ENDPOINTS);
 }
 
@@ -41,7 +40,7 @@ export const addFriendWrite = defineWrite({
   async send(account, member) {
     const params = { userId: member.userId };
     const { status } = await account.apiClient.call(addFriendEndpoint, { params });
-    storeRelation(account, member, status === 'accepted' ? 'friend' : 'outgoing');
+    await storeRelation(account, member, status === 'accepted' ? 'friend' : 'outgoing');
   },
 });
 
@@ -52,7 +51,7 @@ export const removeFriendWrite = defineWrite({
   describe: ({ displayName }) => `Remove ${displayName} from your friends and requests`,
   async send(account, member) {
     await account.apiClient.call(removeFriendEndpoint, { params: { userId: member.userId } });
-    storeRelation(account, member, null);
+    await storeRelation(account, member, null);
   },
 });
 

@@ -8,11 +8,11 @@ import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../account/account.ts';
 import { noticeAtom } from '../../navigation/noticeAtom.ts';
 import { enqueueWrite } from '../../sync/writeQueue.ts';
-import { AppText } from '../../ui/AppText.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { blockMemberWrite, reportContentWrite } from './moderationWrites.ts';
+import { BlockConfirmation } from './BlockConfirmation.tsx';
+import { reportContentWrite } from './moderationWrites.ts';
 import { ReportForm } from './ReportForm.tsx';
 
 type Step = 'options' | 'report' | 'block';
@@ -48,10 +48,8 @@ export function ModerationMenu({
     onReport?.();
   };
 
-  const blockAuthor = (): void => {
+  const handleBlock = (): void => {
     closeSheet();
-    enqueueWrite(account, blockMemberWrite, author);
-    showNotice({ message: `${author.displayName} is blocked.`, route: { name: 'blockedMembers' } });
     onBlock?.();
   };
 
@@ -72,15 +70,7 @@ export function ModerationMenu({
             </>
           )}
           {step === 'report' && <ReportForm onSubmit={reportContent} />}
-          {step === 'block' && (
-            <>
-              <AppText color="muted">
-                You won’t see each other’s posts or comments. If you’re friends, that ends, along
-                with your open challenges. You can unblock them in Settings.
-              </AppText>
-              <Button variant="danger" label="Block member" onPress={blockAuthor} />
-            </>
-          )}
+          {step === 'block' && <BlockConfirmation member={author} onBlock={handleBlock} />}
           <Button variant="text" label="Cancel" onPress={closeSheet} />
         </Sheet>
       )}

@@ -7,10 +7,11 @@ import {
 import { reportInputSchema } from '@coached/domain/feed/report';
 import { publicMemberSchema, type PublicMember } from '@coached/domain/publicMember';
 import { getQueryKey } from '../../sync/apiQueries.ts';
+import { updateCachedPages } from '../../sync/updateCachedResponses.ts';
 import { defineWrite, type Write } from '../../sync/write.ts';
 import { defineFeedWrite, ignoreMissingTarget } from '../feed/defineFeedWrite.ts';
 import { invalidateFeed } from '../feed/feedCache.ts';
-import { updateCachedPages } from '../feed/updateCachedData.ts';
+import { storeRelation } from '../friends/friendWrites.ts';
 
 export const reportContentWrite = defineFeedWrite({
   kind: 'report_content',
@@ -27,17 +28,17 @@ export const reportContentWrite = defineFeedWrite({
   },
 });
 
-// A block also affects friends, friend challenges and the leaderboard, so everything refetches.
-
 export const blockMemberWrite = defineFeedWrite({
   kind: 'block_member',
   inputSchema: publicMemberSchema,
   describe: ({ displayName }) => `Block ${displayName}`,
   getChange: ({ userId }) => ({ type: 'remove_author', userId }),
-  async send(account, { userId }) {
-    const request = account.apiClient.call(blockMemberEndpoint, { params: { userId } });
-    await ignoreMissingTarget(account, request);
-    void account.queryClient.invalidateQueries();
+  async send(account, member) {
+    const params = { userId: member.userId };
+    await ignoreMissingTarget(account, account.apiClient.call(blockMemberEndpoint, { params }));
+    await storeRelation(account, member, null);
+    // The reaction and comment counts of a post exclude blocked members.
+    invalidateFeed(account);
   },
 });
 

@@ -1,10 +1,19 @@
+import { listFeedEndpoint } from '@coached/api/endpoints/feed';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../account/account.ts';
 import { noticeAtom } from '../../navigation/noticeAtom.ts';
 import { useNavigation } from '../../navigation/useNavigation.ts';
+import { getQueryKey } from '../../sync/apiQueries.ts';
 import { timerPositionAtom } from '../session/sessionAtoms.ts';
 import { getPushDestination } from './getPushDestination.ts';
 import { usePushRegistration } from './usePushRegistration.ts';
+
+/** No message is about the feed, and a refetch would shift a scrolled one. */
+function invalidateAllButFeed(queryClient: QueryClient): void {
+  const feedFilter = { queryKey: getQueryKey(listFeedEndpoint) };
+  void queryClient.invalidateQueries({ predicate: (query) => !matchQuery(feedFilter, query) });
+}
 
 /** Registers the device, announces foreground messages and opens the item of a tapped one. */
 export function usePushMessages(): void {
@@ -16,7 +25,7 @@ export function usePushMessages(): void {
   useEffect(
     () =>
       channel.subscribeToMessages((message) => {
-        void queryClient.invalidateQueries();
+        invalidateAllButFeed(queryClient);
         // A notice would cover the Session Player.
         if (store.get(timerPositionAtom) === null) {
           store.set(noticeAtom, {
@@ -31,7 +40,7 @@ export function usePushMessages(): void {
   useEffect(
     () =>
       channel.subscribeToTaps((message) => {
-        void queryClient.invalidateQueries();
+        invalidateAllButFeed(queryClient);
         const destination = getPushDestination(message);
         if ('route' in destination) {
           pushRoute(destination.route);

@@ -1,11 +1,12 @@
+import type { Endpoint, EndpointResponse } from '@coached/api/endpoint';
 import type { Page } from '@coached/api/page';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import type { Account } from '../../account/account.ts';
+import type { Account } from '../account/account.ts';
+import { getQueryKey } from './apiQueries.ts';
 
 export type CachedPages<Item> = InfiniteData<Page<Item>>;
 
-/** Applies the result of a write to every cached response that matches `queryKey`. */
-export async function updateCachedData<Data>(
+async function updateCachedData<Data>(
   { queryClient }: Account,
   queryKey: QueryKey,
   updateData: (data: Data) => Data,
@@ -19,6 +20,16 @@ export async function updateCachedData<Data>(
   }
 }
 
+/** Applies the result of a write to every cached response of an `endpoint` without pages. */
+export function updateCachedResponses<T extends Endpoint>(
+  account: Account,
+  endpoint: T,
+  updateResponse: (response: EndpointResponse<T>) => EndpointResponse<T>,
+): Promise<void> {
+  return updateCachedData(account, getQueryKey(endpoint), updateResponse);
+}
+
+/** Applies the result of a write to every cached page that matches `queryKey`. */
 export function updateCachedPages<Item>(
   account: Account,
   queryKey: QueryKey,
