@@ -86,9 +86,10 @@ describe('joining a coach', () => {
 });
 
 describe('Today', () => {
-  test('shows no sync banner while an online write is being sent', async () => {
-    await launchAs(await server.createMember({ loadUnit: 'kg' }));
+  test('shows no sync banner immediately after an online write is queued', async () => {
+    const phone = await launchAs(await server.createMember({ loadUnit: 'kg' }));
     await pressButton('Settings');
+    phone.state.fetch = async () => new Response(null, { status: 503 });
 
     await pressControl('radio', 'lb');
 

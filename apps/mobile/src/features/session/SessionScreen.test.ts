@@ -253,6 +253,17 @@ describe('the summary', () => {
     expect(screen.getByRole('switch', { name: 'Completed as written' })).not.toBeChecked();
   });
 
+  test('excludes the time between End and its confirmation', async () => {
+    const { phone } = await launchAndStart(FOR_TIME);
+    await phone.advanceSeconds(40);
+    await pressButton('End');
+    await phone.advanceSeconds(15);
+
+    await pressButton('End workout');
+
+    expect(screen.getByLabelText('Finish time, seconds')).toHaveDisplayValue('40');
+  });
+
   test('resumes the clock where End stopped it', async () => {
     const { phone } = await launchAndStart(AMRAP);
     await endSession();

@@ -24,6 +24,19 @@ async function openPaywall(visitor, storeState = {}) {
   return { phone, iap };
 }
 
+test.each([
+  ['Log without timer', 'Subscribe to log this workout'],
+  ['Schedule', 'Subscribe to schedule workouts'],
+  ['Challenge a friend', 'Subscribe to challenge a friend'],
+])('"%s" in Workout Detail opens the Paywall for a visitor', async (label, expectedHeadline) => {
+  await launchAs(await createVisitorWithPick());
+  await pressButton(/Coach’s pick/);
+
+  await pressButton(label);
+
+  expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
+});
+
 describe('plans', () => {
   test('states the trial and the price of the selected plan', async () => {
     await openPaywall(await createVisitorWithPick());
