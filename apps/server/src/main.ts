@@ -20,7 +20,7 @@ async function runServer(): Promise<void> {
   const logger = createLogger(environment.LOG_LEVEL);
   // Before the migrations, so that an invalid credential leaves the database unchanged.
   const storeVerifiers = await createStoreVerifiers(process.env);
-  const pushSenders = createPushSenders(process.env, logger);
+  const pushSenders = await createPushSenders(process.env, logger);
 
   const server = await startServer(
     {

@@ -30,14 +30,17 @@ test.each([
     { ...apnsVariables, APNS_PRIVATE_KEY: keyText.replaceAll('\n', '\\n') },
     ['apns'],
   ],
-])('creates a sender for each configured service, given %s', (_input, variables, expected) => {
-  expect(Object.keys(createPushSenders(variables, logger))).toEqual(expected);
-});
+])(
+  'creates a sender for each configured service, given %s',
+  async (_input, variables, expected) => {
+    expect(Object.keys(await createPushSenders(variables, logger))).toEqual(expected);
+  },
+);
 
 test.each([
   ['APNS_TEAM_ID', 'missing', { ...apnsVariables, APNS_TEAM_ID: undefined }],
   ['FCM_CLIENT_EMAIL', 'missing', { FCM_PROJECT_ID: 'project-1' }],
   ['FCM_PRIVATE_KEY', 'not a key', { ...fcmVariables, FCM_PRIVATE_KEY: 'key.json' }],
-])('throws an error that names %s when it is %s', (variableName, _problem, variables) => {
-  expect(() => createPushSenders(variables, logger)).toThrow(variableName);
+])('throws an error that names %s when it is %s', async (variableName, _problem, variables) => {
+  await expect(createPushSenders(variables, logger)).rejects.toThrow(variableName);
 });

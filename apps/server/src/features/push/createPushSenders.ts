@@ -1,10 +1,7 @@
-import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { hasVariable, privateKeySchema, textSchema } from '../../credentialVariables.ts';
 import type { Logger } from '../../logger.ts';
 import { parseVariables } from '../../parseVariables.ts';
-import { createApnsSender } from './apnsSender.ts';
-import { createFcmSender } from './fcmSender.ts';
 import type { PushSender, PushSenders } from './pushSender.ts';
 
 const FCM_BASE_URL = 'https://fcm.googleapis.com';
@@ -24,7 +21,9 @@ const fcmSettingsSchema = z.object({
   FCM_PRIVATE_KEY: privateKeySchema,
 });
 
-function configureApnsSender(settings: z.infer<typeof apnsSettingsSchema>): PushSender {
+async function loadApnsSender(variables: NodeJS.ProcessEnv): Promise<PushSender> {
+  const settings = parseVariables(apnsSettingsSchema, variables);
+  const { createApnsSender } = await import('./apnsSender.ts');
   return createApnsSender(settings.APNS_BUNDLE_ID, {
     token: {
       key: settings.APNS_PRIVATE_KEY,
@@ -35,7 +34,10 @@ function configureApnsSender(settings: z.infer<typeof apnsSettingsSchema>): Push
   });
 }
 
-function configureFcmSender(settings: z.infer<typeof fcmSettingsSchema>): PushSender {
+async function loadFcmSender(variables: NodeJS.ProcessEnv): Promise<PushSender> {
+  const settings = parseVariables(fcmSettingsSchema, variables);
+  const { JWT } = await import('google-auth-library');
+  const { createFcmSender } = await import('./fcmSender.ts');
   const authClient = new JWT({
     email: settings.FCM_CLIENT_EMAIL,
     key: settings.FCM_PRIVATE_KEY,
@@ -44,14 +46,20 @@ function configureFcmSender(settings: z.infer<typeof fcmSettingsSchema>): PushSe
   return createFcmSender({ baseUrl: FCM_BASE_URL, projectId: settings.FCM_PROJECT_ID, authClient });
 }
 
-/** A service with none of its variables has no sender. One with only some of them is an error. */
-export function createPushSenders(variables: NodeJS.ProcessEnv, logger: Logger): PushSenders {
+/**
+ * A service with none of its variables has no sender, and its library is not imported. One with only
+ * some of them is an error.
+ */
+export async function createPushSenders(
+  variables: NodeJS.ProcessEnv,
+  logger: Logger,
+): Promise<PushSenders> {
   const senders: PushSenders = {};
   if (hasVariable(variables, 'APNS_')) {
-    senders.apns = configureApnsSender(parseVariables(apnsSettingsSchema, variables));
+    senders.apns = await loadApnsSender(variables);
   }
   if (hasVariable(variables, 'FCM_')) {
-    senders.fcm = configureFcmSender(parseVariables(fcmSettingsSchema, variables));
+    senders.fcm = await loadFcmSender(variables);
   }
   logger.info({ pushServices: Object.keys(senders) }, 'push services configured');
   return senders;
