@@ -13,7 +13,7 @@ import type { Router } from '../../http/router.ts';
 import type { Services } from '../../services.ts';
 import { getEntitlement } from './queries.ts';
 import { getStoreVerifier } from './storeVerifier.ts';
-import { syncPurchase } from './syncPurchase.ts';
+import { syncPurchase, syncPurchaseIfValid } from './syncPurchase.ts';
 
 /** Each submission uses the store's API quota, which all members share. */
 const PURCHASE_RATE_LIMIT: RateLimitOptions = {
@@ -27,17 +27,8 @@ async function handleNotification(
   store: Store,
   purchaseId: string | null,
 ): Promise<void> {
-  if (purchaseId === null) {
-    return;
-  }
-  try {
-    await syncPurchase(services, { store, purchaseId });
-  } catch (error) {
-    // An error response makes the store deliver again, which cannot fix an invalid purchase.
-    if (!(error instanceof ApiError && error.code === 'invalid_purchase')) {
-      throw error;
-    }
-    services.logger.warn({ err: error, store }, 'store notification ignored');
+  if (purchaseId !== null) {
+    await syncPurchaseIfValid(services, { store, purchaseId });
   }
 }
 

@@ -3,6 +3,7 @@ import { toTimestamp } from '@coached/domain/zonedTime';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { lockKey, lockMember } from '../../database/locks.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
 import { acknowledgePurchaseJob } from './googlePlay/acknowledgePurchaseJob.ts';
@@ -98,4 +99,20 @@ export async function syncPurchase(
     }
     return userId;
   });
+}
+
+/** Like `syncPurchase`, but returns null when the store rejects the purchase, which no retry fixes. */
+export async function syncPurchaseIfValid(
+  services: Services,
+  key: PurchaseKey,
+): Promise<string | null> {
+  try {
+    return await syncPurchase(services, key);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'invalid_purchase')) {
+      throw error;
+    }
+    services.logger.warn({ err: error, store: key.store }, 'invalid purchase ignored');
+    return null;
+  }
 }

@@ -4,6 +4,7 @@ import {
   submitPurchaseEndpoint,
 } from '@coached/api/endpoints/subscription';
 import { describe, expect, test } from 'vitest';
+import { retryFailedJobs } from '../../../../test/faults/retryFailedJobs.ts';
 import { setUpLoopbackGooglePlay } from '../../../../test/loopbackGooglePlay.ts';
 import { fetchEntitlement } from '../../../../test/subscriptionFixtures.ts';
 import { setUpTestServer } from '../../../../test/testServer.ts';
@@ -123,20 +124,6 @@ describe('purchases', () => {
 });
 
 describe('acknowledgement', () => {
-  async function retryFailedJobs() {
-    // The runner can return before it has unlocked a failed job.
-    await expect
-      .poll(
-        () => server.runSql('select id from graphile_worker.jobs where locked_at is not null'),
-        { timeout: 10_000 },
-      )
-      .toEqual([]);
-    await server.runSql(
-      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
-    );
-    await server.runQueuedJobs();
-  }
-
   test('acknowledges a saved purchase', async () => {
     const { subscription } = await createSubscriber();
 
@@ -151,7 +138,7 @@ describe('acknowledgement', () => {
     await server.runQueuedJobs();
     googlePlay.state.isAvailable = true;
 
-    await retryFailedJobs();
+    await retryFailedJobs(server);
 
     expect(subscription.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
   });
