@@ -44,6 +44,7 @@ const CURSOR_KEY = {
   joinedAt: '2027-01-13T12:00:00Z',
   startsAt: '2027-01-13T12:00:00Z',
   startDate: '2027-01-13',
+  searchRank: 0,
   libraryPosition: 0,
 };
 

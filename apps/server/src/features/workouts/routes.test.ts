@@ -58,6 +58,22 @@ test('finds a workout by words of its title in any case and order', async () => 
   expect(workouts.map(({ title }) => title)).toContain('Ten on the Minute');
 });
 
+test('lists title matches before matches of a movement name', async () => {
+  const titles = (await listAllWorkouts({ search: 'swing' })).map(({ title }) => title);
+
+  expect(titles.slice(titles.indexOf('Swing School'))).toContain('Around the Room');
+});
+
+test('pages through title matches and other matches without gaps or repeats', async () => {
+  const hasMatchingTitle = ({ title }) => /e/i.test(title);
+
+  // The keywords of every workout contain this letter.
+  expect(await listAllWorkouts({ search: 'e' })).toEqual([
+    ...libraryWorkouts.filter(hasMatchingTitle),
+    ...libraryWorkouts.filter((workout) => !hasMatchingTitle(workout)),
+  ]);
+});
+
 test('finds nothing for a word that no workout has', async () => {
   expect(await listAllWorkouts({ search: 'xylophone' })).toEqual([]);
 });
