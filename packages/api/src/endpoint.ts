@@ -6,6 +6,8 @@ export type Endpoint = {
   path: string;
   summary: string;
   access: 'public' | 'signedIn' | 'subscriber' | 'coach';
+  /** Without it, a suspended user gets `account_suspended` unless `access` is `public`. */
+  allowsSuspendedUser?: boolean;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -85,7 +85,7 @@ const grantEntitlementCommand = defineCommand({
 const suspendUserCommand = defineCommand({
   name: 'suspend-user',
   synopsis: '--user <address or id>',
-  summary: 'Refuse all requests of a user, and hide their posts and reactions.',
+  summary: 'Hide a user’s content, and refuse their requests except export and deletion.',
   optionsSchema: z.object({ user: emailOrIdSchema }),
   async run({ database, nowMs }, options) {
     const user = await getUser(database, options.user);

@@ -22,10 +22,12 @@ type CallerRow = Omit<Caller, 'sessionId' | 'entitlementTerm'> & {
   entitlementExpiresAt: Timestamp | null;
 };
 
+type RequestOptions = AccessTokenClaims & { nowMs: number; allowsSuspendedUser?: boolean };
+
 /** Runs `callback` in a transaction that is under row-level security as the user `authSubject`. */
 export function runAsUser<Result>(
   database: Database,
-  { authSubject, sessionId, nowMs }: AccessTokenClaims & { nowMs: number },
+  { authSubject, sessionId, nowMs, allowsSuspendedUser = false }: RequestOptions,
   callback: (transaction: Database, caller: Caller) => Result | Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
@@ -37,7 +39,7 @@ export function runAsUser<Result>(
     if (!row) {
       throw new ApiError('unauthorized', 'the user of the access token does not exist');
     }
-    if (row.isSuspended) {
+    if (row.isSuspended && !allowsSuspendedUser) {
       throw new ApiError('account_suspended', `user ${row.userId} is suspended`);
     }
     const { userId, coachId, timezone } = row;

@@ -97,7 +97,8 @@ export function createRouter(
   ): Promise<Result> {
     const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const claims = accessTokens.verifyToken(accessToken, nowMs);
-    return runAsUser(database, { ...claims, nowMs }, (transaction, caller) => {
+    const { allowsSuspendedUser } = endpoint;
+    return runAsUser(database, { ...claims, nowMs, allowsSuspendedUser }, (transaction, caller) => {
       assertAccess(endpoint, caller, nowMs);
       return callback(transaction, caller);
     });

@@ -7,6 +7,7 @@ export const getAccountEndpoint = defineEndpoint({
   path: '/v1/account',
   summary: 'Get the email address with which the caller signs in',
   access: 'signedIn',
+  allowsSuspendedUser: true,
   response: z.object({ email: z.string() }),
 });
 
@@ -18,6 +19,7 @@ export const exportAccountEndpoint = defineEndpoint({
   path: '/v1/account/export',
   summary: 'Export the caller’s data, as one list of rows per table',
   access: 'signedIn',
+  allowsSuspendedUser: true,
   response: z.object({ exportedAt: timestampSchema, data: exportedDataSchema }),
 });
 
@@ -26,5 +28,6 @@ export const deleteAccountEndpoint = defineEndpoint({
   path: '/v1/account',
   summary: 'Delete the account and all of its data',
   access: 'signedIn',
+  allowsSuspendedUser: true,
   response: emptyResponseSchema,
 });

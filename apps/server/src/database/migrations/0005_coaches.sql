@@ -42,6 +42,15 @@ begin
   );
 end $$;
 
+-- The coaches whose page, picks, challenges and messages only they can read.
+create function suspended_coach_ids() returns uuid[]
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return array(
+    select coaches.id from coaches join users on users.id = user_id where suspended_at is not null
+  );
+end $$;
+
 create function update_member_count() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -58,7 +67,12 @@ for each row execute function update_member_count();
 
 alter table coaches enable row level security;
 grant select, update (name, bio, default_load_unit, invite_code) on coaches to pg_database_owner;
-create policy read_all on coaches for select using (true);
+create policy read_own_or_unsuspended on coaches for select using (
+  case
+    when user_id = (select current_user_id()) then true
+    else id <> all ((select suspended_coach_ids())::uuid[])
+  end
+);
 create policy update_own on coaches for update using (user_id = (select current_user_id()));
 
 alter table memberships enable row level security;

@@ -14,8 +14,10 @@ execute function mark_workout_published();
 
 alter table coach_picks enable row level security;
 grant select, insert, update, delete on coach_picks to pg_database_owner;
-create policy read_published on coach_picks for select
-  using (published_at <= (select current_request_time()));
+create policy read_published on coach_picks for select using (
+  published_at <= (select current_request_time())
+  and coach_id <> all ((select suspended_coach_ids())::uuid[])
+);
 create policy access_own on coach_picks
   using (coach_id = (select current_coach_id()))
   with check (

@@ -16,7 +16,8 @@ grant select, insert (id, coach_id, user_id, text, workout_id), update (is_dismi
   on coach_messages to pg_database_owner;
 create policy read_received_or_sent on coach_messages for select using (
   case
-    when user_id = (select current_user_id()) then true
+    when user_id = (select current_user_id())
+      then coach_id <> all ((select suspended_coach_ids())::uuid[])
     else coach_id = (select current_coach_id())
   end
 );
@@ -55,6 +56,8 @@ create table announcements (
 );
 alter table announcements enable row level security;
 grant select, insert, update, delete on announcements to pg_database_owner;
-create policy read_in_community on announcements for select
-  using (coach_id = (select current_community_id()));
+create policy read_in_community on announcements for select using (
+  coach_id = (select current_community_id())
+  and coach_id <> all ((select suspended_coach_ids())::uuid[])
+);
 create policy access_own on announcements using (coach_id = (select current_coach_id()));

@@ -46,7 +46,10 @@ async function issueCredentials(
   return { userId, refreshToken, accessToken: accessTokens.signToken(session, nowMs) };
 }
 
-/** The caller must have verified that the client controls `email`. */
+/**
+ * The caller must have verified that the client controls `email`. A suspended user gets a session
+ * too, with which they can export or delete their account.
+ */
 export function createSession(
   { database, accessTokens }: SessionServices,
   email: string,
@@ -54,9 +57,6 @@ export function createSession(
 ): Promise<Credentials> {
   return database.transaction().execute(async (transaction) => {
     const user = await getOrCreateUser(transaction, email);
-    if (user.suspendedAt !== null) {
-      throw new ApiError('account_suspended', `user ${user.id} is suspended`);
-    }
     const session = { sessionId: randomUUID(), userId: user.id, authSubject: user.authSubject };
     return issueCredentials(transaction, accessTokens, { session, parentTokenHash: null, nowMs });
   });

@@ -3,6 +3,7 @@ import { countAnnounceableWeeks, hasEndedInEveryTimezone } from '@coached/domain
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
 import { defineJob, type Job } from '../../jobs/job.ts';
+import { isCoachSuspended } from '../coaches/queries.ts';
 import { enqueuePush } from '../push/enqueuePush.ts';
 import { listParticipantTimezones, markWeeksAnnounced } from './entryQueries.ts';
 import { endChallenge, listActiveChallenges } from './queries.ts';
@@ -37,7 +38,9 @@ export const announceChallengeWeeksJob = defineJob({
   maxAttempts: 3,
   async run({ database, clock }) {
     for (const challenge of await listActiveChallenges(database)) {
-      await announceNewWeek(database, challenge, clock.getNowMs());
+      if (!(await isCoachSuspended(database, challenge.coachId))) {
+        await announceNewWeek(database, challenge, clock.getNowMs());
+      }
     }
   },
 });

@@ -37,6 +37,8 @@ async function listChallenges(
     .selectAll()
     .select([COUNTER_SUMS.as('sums'), OWN_CONTRIBUTION.as('ownContribution')])
     .where(filter)
+    // The policy of `coaches` hides a suspended coach. One on `challenges` would also stop recounts.
+    .where('coachId', 'in', database.selectFrom('coaches').select('id'))
     .orderBy('startDate', 'desc')
     .orderBy('id', 'desc')
     .limit(rowLimit)

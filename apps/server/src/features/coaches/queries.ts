@@ -100,3 +100,11 @@ export async function deactivateMembership(
     .where('status', '=', 'active')
     .execute();
 }
+
+/** `database` must bypass row-level security. */
+export async function isCoachSuspended(database: Database, coachId: string): Promise<boolean> {
+  const { isSuspended } = await database
+    .selectNoFrom(sql<boolean>`${coachId} = any (suspended_coach_ids())`.as('isSuspended'))
+    .executeTakeFirstOrThrow();
+  return isSuspended;
+}
