@@ -1,3 +1,4 @@
+import { deleteCoachJob } from '../features/account/jobs.ts';
 import { deleteExpiredCredentialsJob } from '../features/auth/jobs.ts';
 import { challengeJobs } from '../features/challenges/jobs.ts';
 import { moderationJobs } from '../features/moderation/jobs.ts';
@@ -7,6 +8,7 @@ import { subscriptionJobs } from '../features/subscriptions/jobs.ts';
 import type { Job } from './job.ts';
 
 export const allJobs: Job[] = [
+  deleteCoachJob,
   deleteExpiredCredentialsJob,
   ...challengeJobs,
   ...moderationJobs,

@@ -45,6 +45,8 @@ const PREPARE_BY_JOB_NAME = {
   snapshot_challenges: () => advanceChallengeTo('2027-01-14T00:00:00Z'),
   end_challenges: () => advanceChallengeTo('2027-02-02T00:00:00Z'),
 
+  delete_coach: () => server.createCoach(),
+
   async delete_expired_credentials() {
     await server.createUser();
     server.clock.setTime('2030-01-01T00:00:00Z');

@@ -135,12 +135,13 @@ create trigger update_challenge_counter
 after insert or delete or update of log_count, duration_sec on challenge_entries
 for each row execute function update_challenge_counter();
 
--- Saves lock counters in the order of challenge_id. A cascade has no order, so it could deadlock
--- with a save unless it takes its locks first.
-create function lock_challenge_counters() returns trigger
+-- Requests lock shared counts in this order: the coach's member count, the counts that follow
+-- member_streaks, and the challenge counters by challenge_id. A cascade has no order, so a user's
+-- deletion could deadlock with a teammate's request unless it takes these locks first.
+create function lock_shared_counts() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  -- A save locks the counts that follow member_streaks before it locks these counters.
+  delete from memberships where user_id = old.id;
   delete from member_streaks where user_id = old.id;
   perform from challenge_counters
   where challenge_id in (select challenge_id from challenge_entries where user_id = old.id)
@@ -149,5 +150,5 @@ begin
   for no key update;
   return old;
 end $$;
-create trigger lock_challenge_counters before delete on users
-for each row execute function lock_challenge_counters();
+create trigger lock_shared_counts before delete on users
+for each row execute function lock_shared_counts();

@@ -1,11 +1,20 @@
 import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { getCoachEndpoint } from '@coached/api/endpoints/coaches';
 import { listLogsEndpoint } from '@coached/api/endpoints/logs';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createUsersOfEveryFeature, listTablesContaining } from '../../../test/accountFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { deactivateMembership } from '../coaches/queries.ts';
 
 const server = await setUpTestServer();
+
+function waitUntilQueryIsBlocked() {
+  const listBlockedQueries = () =>
+    server.runSql(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+  return expect.poll(listBlockedQueries, { timeout: 30_000 }).toHaveLength(1);
+}
 
 test('revokes the access token and the refresh token at once', async () => {
   const member = await server.createMember();
@@ -71,4 +80,79 @@ test('removes the workouts of a deleted coach that nobody logged', async () => {
   await coach.call(deleteAccountEndpoint, {});
 
   expect(await server.runSql('select * from workouts where id = $1', [workout.id])).toEqual([]);
+});
+
+test('does not deadlock with a teammate who has the same streak and leaves meanwhile', async () => {
+  const { coachId } = await server.createCoach();
+  const member = await server.createMember({ coachId, daysPerWeek: 1 });
+  const teammate = await server.createMember({ coachId, daysPerWeek: 1 });
+  await Promise.all([member.saveLog(), teammate.saveLog()]);
+
+  const { deletion } = await server.database.transaction().execute(async (transaction) => {
+    // Leaving takes this lock first, to update the member count.
+    await transaction.selectFrom('coaches').where('id', '=', coachId).forNoKeyUpdate().execute();
+    const deletion = member.call(deleteAccountEndpoint, {});
+    await waitUntilQueryIsBlocked();
+    await deactivateMembership(transaction, { userId: teammate.userId, coachId });
+    return { deletion };
+  });
+
+  await expect(deletion).resolves.toEqual({});
+});
+
+describe('a coach with more than one batch of members', () => {
+  async function createLargeCommunity() {
+    const users = await createUsersOfEveryFeature(server);
+    await server.runSql(
+      `with new_users as (insert into users select from generate_series(1, 500) returning id)
+       insert into memberships (user_id, coach_id, joined_at) select id, $1, '2027-01-14' from new_users`,
+      [users.coach.coachId],
+    );
+    return users;
+  }
+
+  test('loses their tokens before the job runs', async () => {
+    const { coach } = await createLargeCommunity();
+
+    await coach.call(deleteAccountEndpoint, {});
+
+    await expect(coach.call(listLogsEndpoint, {})).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('loses their email address before the job runs', async () => {
+    const { coach } = await createLargeCommunity();
+
+    await coach.call(deleteAccountEndpoint, {});
+
+    expect(await listTablesContaining(server, [coach.email])).toEqual([]);
+  });
+
+  test('is hidden before the job runs', async () => {
+    const { coach, member } = await createLargeCommunity();
+
+    await coach.call(deleteAccountEndpoint, {});
+
+    await expect(
+      member.call(getCoachEndpoint, { params: { coachId: coach.coachId } }),
+    ).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('has no row after the job has run', async () => {
+    const { coach } = await createLargeCommunity();
+
+    await coach.call(deleteAccountEndpoint, {});
+    await server.runQueuedJobs();
+
+    expect(await listTablesContaining(server, [coach.userId, coach.coachId])).toEqual([]);
+  });
+
+  test('leaves the logs of members unchanged', async () => {
+    const { coach, member } = await createLargeCommunity();
+    const log = await member.saveLog();
+
+    await coach.call(deleteAccountEndpoint, {});
+    await server.runQueuedJobs();
+
+    expect((await member.call(listLogsEndpoint, {})).items).toContainEqual(log);
+  });
 });

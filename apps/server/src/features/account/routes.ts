@@ -19,8 +19,8 @@ export function addAccountRoutes(router: Router): void {
     data: await exportAccount(transaction, caller),
   }));
 
-  router.addPrivilegedRoute(deleteAccountEndpoint, async ({ database, userId }) => {
-    await deleteAccount(database, userId);
+  router.addPrivilegedRoute(deleteAccountEndpoint, async ({ database, userId, coachId, nowMs }) => {
+    await deleteAccount(database, { userId, coachId }, nowMs);
     return {};
   });
 }

@@ -63,7 +63,7 @@ async function listColumnsWithoutCascade() {
     select relname || '.' || attname as name
     from pg_attribute join pg_class on pg_class.oid = attrelid
     where relnamespace = 'public'::regnamespace and relkind = 'r'
-      and (atttypid = 'uuid'::regtype and attname <> 'id' or attname ~ 'email|user_id')
+      and (atttypid = 'uuid'::regtype and attname <> 'id' or attname ~ '(email|user_id)(_|$)')
       and not exists (
         select from pg_constraint
         where conrelid = attrelid and attnum = any (conkey) and confdeltype = 'c'
