@@ -18,9 +18,22 @@ test('describes every endpoint in the OpenAPI document', async () => {
   expect(undocumentedEndpoints).toEqual([]);
 });
 
+test('accepts the JSON content type on a request without a body', async () => {
+  const { accessToken } = await server.createUser();
+
+  const response = await server.http.inject({
+    method: 'DELETE',
+    url: '/v1/account',
+    headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+  });
+
+  expect(response.statusCode).toBe(200);
+});
+
 test.each([
   ['an unknown path', '/v1/unknown', '{}', 'not_found'],
   ['a malformed path', '/v1/logs/%E0%A4%A', '{}', 'invalid_input'],
+  ['a missing body', '/v1/auth/codes', '', 'invalid_input'],
   ['malformed JSON', '/v1/auth/codes', '{', 'invalid_input'],
   [
     'a body over 256 KB',

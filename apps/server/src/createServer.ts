@@ -12,6 +12,7 @@ import { addRoutes } from './addRoutes.ts';
 import { serveDemos } from './features/content/serveDemos.ts';
 import { serveLiveUpdates } from './features/live/serveLiveUpdates.ts';
 import { serveStudio } from './features/studio/serveStudio.ts';
+import { acceptEmptyJsonBody } from './http/acceptEmptyJsonBody.ts';
 import { ApiError } from './http/ApiError.ts';
 import { handleError } from './http/handleError.ts';
 import { RequestLogController } from './http/RequestLogController.ts';
@@ -33,6 +34,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     trustProxy: (_address, hopIndex) => hopIndex < dependencies.trustedProxyCount,
     frameworkErrors: handleError,
   });
+  acceptEmptyJsonBody(http);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(handleError);

@@ -63,8 +63,8 @@ export const editLogEndpoint = defineEndpoint({
 export const deleteLogEndpoint = defineEndpoint({
   method: 'DELETE',
   path: '/v1/logs/:clientId',
-  summary: 'Delete a log. Its clientId can never be saved again',
+  summary: 'Delete and return a log, whose clientId can never be saved again. A repeat returns {}',
   access: 'signedIn',
   params: logParamsSchema,
-  response: emptyResponseSchema,
+  response: z.union([storedLogSchema, emptyResponseSchema]),
 });

@@ -160,6 +160,13 @@ describe('editing and deleting', () => {
     });
   });
 
+  test('returns the deleted log', async () => {
+    const member = await server.createMember();
+    const log = await member.saveLog();
+
+    expect(await deleteLog(member, log)).toEqual(log);
+  });
+
   test('accepts a repeated deletion', async () => {
     const member = await server.createMember();
     const log = await member.saveLog();

@@ -19,8 +19,8 @@ export function addLogRoutes(router: Router): void {
   );
 
   router.addRoute(deleteLogEndpoint, async (context) => {
-    await deleteLog(context, context.params.clientId);
-    return {};
+    const deletedLog = await deleteLog(context, context.params.clientId);
+    return deletedLog ?? {};
   });
 
   router.addRoute(listLogsEndpoint, async ({ transaction, userId, query }) => {

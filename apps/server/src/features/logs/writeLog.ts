@@ -92,8 +92,8 @@ export async function editLog(
   return storeLog(context, log, previousLog);
 }
 
-/** Repeating a deletion succeeds and changes nothing. */
-export async function deleteLog(context: LogContext, clientId: string): Promise<void> {
+/** Returns the deleted log. Repeating a deletion changes nothing and returns null. */
+export async function deleteLog(context: LogContext, clientId: string): Promise<StoredLog | null> {
   const { transaction, userId } = context;
   await lockMember(transaction, userId);
   const previousLog = await findLog(transaction, userId, clientId);
@@ -103,4 +103,5 @@ export async function deleteLog(context: LogContext, clientId: string): Promise<
   } else if (!(await isClientIdUsed(transaction, userId, clientId))) {
     throw new ApiError('not_found', `no log has clientId ${clientId}`);
   }
+  return previousLog;
 }
