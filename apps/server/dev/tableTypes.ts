@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import { generate, getDialect } from 'kysely-codegen';
+import type pg from 'pg';
 import { format, resolveConfig } from 'prettier';
-import type { Database } from '../src/database/database.ts';
+import { createDatabase, type Database } from '../src/database/database.ts';
 
 export const TABLE_TYPES_PATH = fileURLToPath(
   new URL('../src/database/tables.ts', import.meta.url),
@@ -23,11 +23,13 @@ async function listCommentedColumns(database: Database): Promise<CommentedColumn
   return rows;
 }
 
-/** Returns the source of `tables.ts` for the schema of `database`. */
-export async function generateTableTypes(database: Database): Promise<string> {
+/** Returns the source of `tables.ts` for the database of `pool`. */
+export async function generateTableTypes(pool: pg.Pool): Promise<string> {
   const customImports: Record<string, string> = { JSONColumnType: 'kysely' };
   const columns: Record<string, string> = {};
-  for (const { name, isJson, isNullable, comment } of await listCommentedColumns(database)) {
+  for (const { name, isJson, isNullable, comment } of await listCommentedColumns(
+    createDatabase(pool),
+  )) {
     const { moduleName, typeName, suffix = '' } = TYPE_COMMENT_PATTERN.exec(comment)?.groups ?? {};
     if (!moduleName || !typeName) {
       throw new Error(`column ${name} has the malformed comment "${comment}"`);
@@ -40,7 +42,8 @@ export async function generateTableTypes(database: Database): Promise<string> {
       : valueType;
   }
   const source = await generate({
-    db: database.withoutPlugins(),
+    // The server's dialect would rename the aliases in the generator's own queries.
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
     dialect: getDialect('postgres'),
     outFile: null,
     camelCase: true,
@@ -50,8 +53,4 @@ export async function generateTableTypes(database: Database): Promise<string> {
     typeMapping: { date: 'string', int8: 'number', numeric: 'number', timestamptz: 'string' },
   });
   return format(source, { ...(await resolveConfig(TABLE_TYPES_PATH)), filepath: TABLE_TYPES_PATH });
-}
-
-export function readTableTypes(): Promise<string> {
-  return readFile(TABLE_TYPES_PATH, 'utf8');
 }
