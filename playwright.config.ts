@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+import { CHROMIUM_ARGUMENTS } from './e2e/support/chromiumArguments.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,6 +16,9 @@ export default defineConfig({
     timezoneId: 'UTC',
     // Without transitions, no click or contrast check depends on the moment at which it runs.
     reducedMotion: 'reduce',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: CHROMIUM_ARGUMENTS,
+    },
   },
 });
