@@ -9,6 +9,7 @@ import {
 
 // CamelCasePlugin converts identifiers by copying a query's syntax tree, once for each level of
 // nesting. Converting them in the compiler gives the same SQL without the copies.
+// `withoutPlugins()` therefore does not turn this conversion off.
 
 class CamelCaseResultPlugin extends CamelCasePlugin {
   override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {

@@ -10,15 +10,21 @@ import { lockMember } from '../../database/locks.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { buildPage, creationKeySchema, decodeCursor } from '../../http/pagination.ts';
 import type { Router } from '../../http/router.ts';
+import type { Services } from '../../services.ts';
 import { getPost, listComments, selectFeedPage } from './postQueries.ts';
 import { deleteReaction, deleteReactionBySymbol, findReaction } from './reactionQueries.ts';
 import { saveReaction } from './saveReaction.ts';
 import { assertPostIsVisible } from './visibility.ts';
 
-export function addFeedRoutes(router: Router): void {
+export function addFeedRoutes(router: Router, { database }: Services): void {
+  // This query is slow to build, and has no parameter that depends on the caller.
+  const firstPageQuery = selectFeedPage(database, null).compile();
+
   router.addRoute(listFeedEndpoint, async ({ transaction, query }) => {
     const afterKey = decodeCursor(query.cursor, creationKeySchema);
-    return buildPage(await selectFeedPage(transaction, afterKey).execute(), creationKeySchema);
+    const pageQuery = afterKey ? selectFeedPage(transaction, afterKey) : firstPageQuery;
+    const { rows } = await transaction.executeQuery(pageQuery);
+    return buildPage(rows, creationKeySchema);
   });
 
   router.addRoute(getPostEndpoint, ({ transaction, params }) => getPost(transaction, params.logId));
