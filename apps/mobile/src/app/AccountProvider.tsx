@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Provider as StoreProvider } from 'jotai';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { AuthSession } from '../account/authenticator.ts';
 import { createAccount } from '../account/createAccount.ts';
 import { usePlatform } from '../platform/platform.ts';
@@ -16,6 +16,9 @@ export function AccountProvider({
   const platform = usePlatform();
   const [account] = useState(() => createAccount(platform, session));
   const [persistOptions] = useState(() => createPersistOptions(account.storage));
+  useEffect(() => {
+    return persistOptions.cancelPendingWrite;
+  }, [persistOptions]);
   return (
     <StoreProvider store={account.store}>
       <PersistQueryClientProvider client={account.queryClient} persistOptions={persistOptions}>

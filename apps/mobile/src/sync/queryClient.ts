@@ -6,6 +6,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import throttle from 'lodash/throttle';
 import type { KeyValueStorage } from '../platform/keyValueStorage.ts';
 
 /** Change this when the app starts to rely on a response field that older caches lack. */
@@ -13,6 +14,8 @@ const CACHE_FORMAT_VERSION = '1';
 
 /** Bounds the cache: a response that no screen has shown for this long is dropped. */
 const UNUSED_QUERY_RETENTION_MS = 14 * DAY_MS;
+
+const CACHE_WRITE_INTERVAL_MS = SECOND_MS;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -48,13 +51,25 @@ function parseCache(text: string): PersistedClient {
   }
 }
 
-export function createPersistOptions(
-  storage: KeyValueStorage,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
+type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'> & {
+  /** Drops the pending write, which could overwrite the cache of the user's next session. */
+  cancelPendingWrite: () => void;
+};
+
+export function createPersistOptions(storage: KeyValueStorage): PersistOptions {
+  // The persister's own throttle cannot be cancelled.
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: 'queryCache',
+    deserialize: parseCache,
+    throttleTime: 0,
+  });
+  const persistClient = throttle(persister.persistClient, CACHE_WRITE_INTERVAL_MS);
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache', deserialize: parseCache }),
+    persister: { ...persister, persistClient },
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    cancelPendingWrite: () => persistClient.cancel(),
   };
 }
