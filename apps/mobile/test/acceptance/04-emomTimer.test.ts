@@ -16,7 +16,7 @@ test('an EMOM of 10 minutes signals 10 times', async () => {
   ]);
 });
 
-test('it is still running at 9:59', async () => {
+test('an EMOM of 10 minutes is still running at 9:59', async () => {
   const { phone } = await launchWithPick(EMOM);
   await startSession(phone);
 
@@ -25,7 +25,7 @@ test('it is still running at 9:59', async () => {
   expect(screen.getByText('WORK 10/10')).toBeOnTheScreen();
 });
 
-test('it ends at 10:00', async () => {
+test('an EMOM of 10 minutes ends at 10:00', async () => {
   const { phone } = await launchWithPick(EMOM);
   await startSession(phone);
 
