@@ -27,4 +27,6 @@ module.exports = {
   globalTeardown: './test/setup/stopServer.mjs',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
+  // On a busy machine, releasing a worker's 1 GB of memory takes longer than the default 500 ms.
+  workerGracefulExitTimeout: 5000,
 };
