@@ -45,6 +45,20 @@ test('a join in airplane mode shows at once and reaches the server later', async
   await waitUntilSynced(phone, member);
 
   expect(await getProgress()).toMatchObject({ participantCount: 1 });
+});
+
+test('a confirmed join stays on the screen without a refetch', async () => {
+  const { coachId } = await createTestChallenge(server);
+  const member = await server.createMember({ coachId });
+  const phone = await openChallengeAs(member);
+  phone.state.fetch = (url, init) =>
+    init.method === 'GET'
+      ? Promise.reject(new TypeError('Network request failed'))
+      : fetch(url, init);
+
+  await pressButton('Join challenge');
+  await waitUntilSynced(phone, member);
+
   expect(await screen.findByText('You’re in')).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import { NetworkError } from '@coached/api/errors';
 import type { Post, PostComment } from '@coached/domain/feed/post';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
@@ -21,7 +22,13 @@ type CommentListStatusProps = { query: UseInfiniteQueryResult; isEmpty: boolean 
 
 function CommentListStatus({ query, isEmpty }: CommentListStatusProps): ReactElement | null {
   if (query.data === undefined) {
-    return <QueryPlaceholder query={query} />;
+    return query.error instanceof NetworkError ? (
+      <AppText variant="secondary" isCentered>
+        Earlier comments load when you’re back online.
+      </AppText>
+    ) : (
+      <QueryPlaceholder query={query} />
+    );
   }
   if (query.hasNextPage) {
     return (

@@ -37,8 +37,8 @@ export const blockMemberWrite = defineFeedWrite({
     const params = { userId: member.userId };
     await ignoreMissingTarget(account, account.apiClient.call(blockMemberEndpoint, { params }));
     await storeRelation(account, member, null);
-    // The reaction and comment counts of a post exclude blocked members.
-    invalidateFeed(account);
+    // A block also affects reaction counts, search results and more, so everything refetches.
+    void account.queryClient.invalidateQueries();
   },
 });
 

@@ -41,6 +41,6 @@ export function RecordSummary({
 
 const styles = StyleSheet.create({
   // With large text the value wraps to its own line, before a word of the name would break.
-  name: { flex: 1, minWidth: '50%' },
+  name: { flex: 1, minWidth: '45%' },
   line: { justifyContent: 'space-between', columnGap: SPACING.medium },
 });
