@@ -30,7 +30,7 @@ export function SegmentedControl<Value>({
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
