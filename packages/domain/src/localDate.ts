@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import isoWeek from 'dayjs/plugin/isoWeek.js';
 import utc from 'dayjs/plugin/utc.js';
 import { z } from 'zod';
+import { DAY_MS } from './duration.ts';
 
 dayjs.extend(isoWeek);
 dayjs.extend(utc);
@@ -25,7 +26,8 @@ function toLocalDate(day: dayjs.Dayjs): LocalDate {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(dayjs.utc(date).add(dayCount, 'day'));
+  // Streaks call this once per week, and dayjs would create several objects each time.
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function addWeeks(date: LocalDate, weekCount: number): LocalDate {

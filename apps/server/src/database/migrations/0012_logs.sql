@@ -41,7 +41,9 @@ create table workout_logs (
 comment on column workout_logs.focus_tags is '@type trainingOptions.Focus[]';
 create index on workout_logs (coach_id, created_at, id);
 create index on workout_logs (user_id, created_at, id);
-create index on workout_logs (user_id, local_date) include (started_at);
+-- Streaks and challenge totals read only this index, so it also has the columns of the read policy.
+create index on workout_logs (user_id, local_date)
+  include (started_at, duration_sec, coach_id, is_shared, is_post_removed);
 create index on workout_logs (user_id, revision);
 create index on workout_logs (workout_id, user_id) where workout_id is not null;
 
