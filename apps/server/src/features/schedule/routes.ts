@@ -7,7 +7,6 @@ import { calculateScheduleStatus } from '@coached/domain/schedule';
 import { getLocalDate } from '@coached/domain/zonedTime';
 import { buildPage, decodeCursor } from '../../http/pagination.ts';
 import type { Router } from '../../http/router.ts';
-import { findProfile } from '../profile/queries.ts';
 import { getWorkout } from '../workouts/queries.ts';
 import {
   deleteScheduleEntry,
@@ -18,11 +17,10 @@ import {
 } from './queries.ts';
 
 export function addScheduleRoutes(router: Router): void {
-  router.addRoute(listScheduleEndpoint, async ({ transaction, userId, query, nowMs }) => {
+  router.addRoute(listScheduleEndpoint, async ({ transaction, userId, timezone, query, nowMs }) => {
     const afterKey = decodeCursor(query.cursor, scheduleKeySchema);
     const entries = await listScheduledWorkouts(transaction, userId, query, afterKey);
     const logs = await listLogsNearEntries(transaction, userId, entries);
-    const timezone = (await findProfile(transaction, userId))?.timezone ?? 'UTC';
     const today = getLocalDate(nowMs, timezone);
     const rows = entries.map((entry) => ({
       ...entry,

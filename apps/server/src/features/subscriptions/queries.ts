@@ -50,15 +50,6 @@ export async function updateEntitlement(database: Database, userId: string): Pro
     .execute();
 }
 
-export async function isExistingUser(database: Database, userId: string): Promise<boolean> {
-  const row = await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
 export async function findSubscription(
   database: Database,
   { store, purchaseId }: PurchaseKey,

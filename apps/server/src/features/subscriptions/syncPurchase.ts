@@ -6,11 +6,11 @@ import { lockKey, lockMember } from '../../database/locks.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import type { Services } from '../../services.ts';
+import { findUserById } from '../account/queries.ts';
 import { acknowledgePurchaseJob } from './googlePlay/acknowledgePurchaseJob.ts';
 import {
   detachSubscription,
   findSubscription,
-  isExistingUser,
   isPurchaseReplaced,
   updateEntitlement,
   type Subscription,
@@ -23,8 +23,9 @@ async function findBuyerId(
   database: Database,
   { buyerId }: VerifiedPurchase,
 ): Promise<string | null> {
-  const userId = z.uuid().safeParse(buyerId).data?.toLowerCase();
-  return userId !== undefined && (await isExistingUser(database, userId)) ? userId : null;
+  const userId = z.uuid().safeParse(buyerId);
+  const buyer = userId.success ? await findUserById(database, userId.data) : null;
+  return buyer?.id ?? null;
 }
 
 async function retireSubscription(
