@@ -55,3 +55,14 @@ test('a session that ends while the studio is open brings back the sign-in form'
 
   await expect(page.getByRole('heading', { name: 'Sign in to the studio' })).toBeVisible();
 });
+
+test('a suspended coach who signs in is told of the suspension', async ({ page }) => {
+  const coach = await server.createCoach();
+  await server.runSql('update users set suspended_at = now() where id = $1', [coach.userId]);
+  await openStudio(page, null);
+
+  await signInByEmail(page, coach.email);
+
+  await expect(page.getByRole('heading', { name: 'This account is suspended' })).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
+});

@@ -173,3 +173,15 @@ test('a movement demo keeps its cues when the clip fails', async () => {
   expect(screen.getByText('The clip can’t be played right now.')).toBeOnTheScreen();
   expect(screen.getByText('Form cues')).toBeOnTheScreen();
 });
+
+test('offers the export to a suspended user whose profile cannot load', async () => {
+  const member = await server.createMember();
+  await server.runSql('update users set suspended_at = now() where id = $1', [member.userId]);
+  const phone = createTestPhone();
+  await phone.storeCredentials(member);
+
+  await phone.launchApp();
+
+  expect(await screen.findByText('This account is suspended. Contact support.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export my data' })).toBeOnTheScreen();
+});
