@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default is one worker on a 2-core machine. More than four could use up PostgreSQL's connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         test: {

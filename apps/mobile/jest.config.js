@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const PACKAGES_TO_TRANSFORM = [
   '@react-native',
   '@shopify/react-native-skia',
@@ -26,6 +28,8 @@ module.exports = {
   globalSetup: './test/setup/startServer.mjs',
   globalTeardown: './test/setup/stopServer.mjs',
   testTimeout: 120_000,
+  // The default is one worker on a 2-core machine, although tests mostly wait for the server.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '2GB',
   // On a busy machine, releasing a worker's 1 GB of memory takes longer than the default 500 ms.
   workerGracefulExitTimeout: 5000,

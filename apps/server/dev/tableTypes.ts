@@ -34,12 +34,10 @@ export async function generateTableTypes(pool: pg.Pool): Promise<string> {
     if (!moduleName || !typeName) {
       throw new Error(`column ${name} has the malformed comment "${comment}"`);
     }
-    const nullSuffix = isNullable ? ' | null' : '';
-    const valueType = `${typeName}${suffix}${nullSuffix}`;
+    const valueType = `${typeName}${suffix}${isNullable ? ' | null' : ''}`;
+    const writeTypes = isNullable ? ', string | null, string | null' : '';
     customImports[typeName] = `@coached/domain/${moduleName}`;
-    columns[name] = isJson
-      ? `JSONColumnType<${valueType}, string${nullSuffix}, string${nullSuffix}>`
-      : valueType;
+    columns[name] = isJson ? `JSONColumnType<${valueType}${writeTypes}>` : valueType;
   }
   const source = await generate({
     // The server's dialect would rename the aliases in the generator's own queries.

@@ -47,6 +47,7 @@ export function Feed(): ReactElement {
   return (
     <Column isFlexible>
       <PagedList
+        testID="feed"
         ref={listRef}
         query={query}
         data={posts}

@@ -39,7 +39,7 @@ test('the new post of a teammate waits behind a button', async () => {
 describe('a post from while the app was in the background', () => {
   async function missPostAtOffset(scrollOffset: number) {
     const { phone, teammate } = await launchWithLiveUpdates();
-    await fireEvent.scroll(screen.getByText('Run'), {
+    await fireEvent.scroll(screen.getByTestId('feed'), {
       nativeEvent: {
         contentOffset: { x: 0, y: scrollOffset },
         contentSize: { width: 390, height: 2000 },

@@ -1,4 +1,3 @@
-import { formatClock } from '@coached/domain/duration';
 import { formatScore } from '@coached/domain/score';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { ScrollContent } from '../../ui/scrolling.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { ContributionCard } from '../challenges/ContributionCard.tsx';
 import { CompletedFriendChallenges } from '../friendChallenges/CompletedFriendChallenges.tsx';
+import { formatLogDuration } from '../logs/formatLog.ts';
 import { useLog } from '../logs/useLog.ts';
 import { NewRecordsCard } from '../records/NewRecordsCard.tsx';
 import { WeekCard } from '../streak/WeekCard.tsx';
@@ -33,7 +33,7 @@ export function SessionSavedScreen({ clientId }: { clientId: string }): ReactEle
               {log.title}
             </AppText>
             <AppText variant="statistic" color="accent" isCentered>
-              {formatScore(log) ?? formatClock(log.durationSec)}
+              {formatScore(log) ?? formatLogDuration(log.durationSec)}
             </AppText>
           </Column>
           <NewRecordsCard log={log} />
