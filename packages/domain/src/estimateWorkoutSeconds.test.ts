@@ -84,3 +84,9 @@ test.each([
 
   expect(estimateWorkoutMinutes({ movementById, workout })).toBe(expectedMinutes);
 });
+
+test('limits the minutes of a For Time workout to its cap', () => {
+  const workout = buildWorkout({ format: 'for_time', formatParams: { rounds: 50, capSec: 600 } });
+
+  expect(estimateWorkoutMinutes({ movementById: new Map(), workout })).toBe(10);
+});

@@ -1,5 +1,6 @@
 import { LEVEL_RULES } from './generator/levelRules.ts';
 import type { Movement, MovementById } from './movement.ts';
+import { isScoredByTime } from './score.ts';
 import type { Level } from './trainingOptions.ts';
 import { applyRungReps, type Block, type TimedBlock, type WorkoutContent } from './workout.ts';
 import { getWorkoutTiming, listRungReps } from './workoutTiming.ts';
@@ -108,7 +109,10 @@ export function estimateWorkoutSeconds({ movementById, workout }: EstimateInput)
   );
 }
 
-/** Returns the value of `Workout.estMinutes`: an integer of at least 1. */
+/** Returns `Workout.estMinutes`: an integer of at least 1, in which a time cap limits the main part. */
 export function estimateWorkoutMinutes(input: EstimateInput): number {
-  return Math.max(1, Math.round(estimateWorkoutSeconds(input) / 60));
+  const { format, formatParams, warmUpBlocks, coolDownBlocks } = input.workout;
+  const capSec = isScoredByTime(format) ? (formatParams.capSec ?? Infinity) : Infinity;
+  const maxSec = sumDrillSeconds(warmUpBlocks) + capSec + sumDrillSeconds(coolDownBlocks);
+  return Math.max(1, Math.round(Math.min(estimateWorkoutSeconds(input), maxSec) / 60));
 }
