@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { requestCodeEndpoint } from '@coached/api/endpoints/auth';
-import { deleteLogEndpoint } from '@coached/api/endpoints/logs';
 import { snapshotChallengesJob } from '../src/features/studio/challenges/jobs.ts';
 import { createTestChallenge } from './challengeFixtures.ts';
 import { blockMember, reportContent, saveComment } from './feedFixtures.ts';
 import { createFriendship, sendFriendChallenge } from './friendFixtures.ts';
+import { deleteLog } from './logFixtures.ts';
 import { registerTestDevice } from './pushFixtures.ts';
 import { scheduleWorkout } from './scheduleFixtures.ts';
 import { publishPick, saveCoachMovement, saveCoachWorkout } from './studioWorkoutFixtures.ts';
@@ -17,8 +17,7 @@ async function addPrivateRows(server, user, workout) {
 
   const generatedWorkout = await server.insertWorkout({ generated: true, ownerId: user.userId });
   await user.saveLog({ workoutId: generatedWorkout.id });
-  const { clientId } = await user.saveLog();
-  await user.call(deleteLogEndpoint, { params: { clientId } });
+  await deleteLog(user, await user.saveLog());
 }
 
 async function addSharedRows(author, friend, workout) {

@@ -33,6 +33,11 @@ test('leaves the visitor without a subscription', async () => {
   const visitor = await server.createUser('visitor@example.com');
 
   await expect(visitor.call(listRecordsEndpoint, {})).rejects.toMatchObject({ status: 402 });
+});
+
+test('gives the visitor a full page of the feed', async () => {
+  const visitor = await server.createUser('visitor@example.com');
+
   expect((await visitor.call(listFeedEndpoint, { query: {} })).items).toHaveLength(20);
 });
 

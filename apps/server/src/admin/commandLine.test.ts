@@ -1,5 +1,4 @@
 import { getCommunityEndpoint } from '@coached/api/endpoints/coaches';
-import { getEntitlementEndpoint } from '@coached/api/endpoints/subscription';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createTeammatePost,
@@ -9,6 +8,7 @@ import {
   saveComment,
 } from '../../test/feedFixtures.ts';
 import { connectAs } from '../../test/liveFixtures.ts';
+import { fetchEntitlement } from '../../test/subscriptionFixtures.ts';
 import { setUpTestServer } from '../../test/testServer.ts';
 import { parseCommandLine } from './commandLine.ts';
 
@@ -59,7 +59,7 @@ describe('grant-entitlement', () => {
 
     await runAdmin('grant-entitlement', '--user', visitor.email, '--days', '10');
 
-    expect(await visitor.call(getEntitlementEndpoint, {})).toMatchObject({
+    expect(await fetchEntitlement(visitor)).toMatchObject({
       active: true,
       expiresAt: '2027-01-23T12:00:00.000Z',
     });
@@ -67,11 +67,11 @@ describe('grant-entitlement', () => {
 
   test('does not shorten a longer subscription', async () => {
     const member = await server.createMember();
-    const entitlement = await member.call(getEntitlementEndpoint, {});
+    const entitlement = await fetchEntitlement(member);
 
     await runAdmin('grant-entitlement', '--user', member.userId, '--days', '10');
 
-    expect(await member.call(getEntitlementEndpoint, {})).toEqual(entitlement);
+    expect(await fetchEntitlement(member)).toEqual(entitlement);
   });
 });
 
@@ -117,14 +117,16 @@ describe('suspend-user', () => {
   });
 });
 
-test('unsuspend-user restores the access and the posts of the user', async () => {
-  const { author, viewer, logId } = await createTeammatePost(server);
-  await runAdmin('suspend-user', '--user', author.email);
+test.each([
+  ['access', 'author'],
+  ['posts', 'viewer'],
+])('unsuspend-user restores the %s of the user', async (_subject, readerRole) => {
+  const fixture = await createTeammatePost(server);
+  await runAdmin('suspend-user', '--user', fixture.author.email);
 
-  await runAdmin('unsuspend-user', '--user', author.email);
+  await runAdmin('unsuspend-user', '--user', fixture.author.email);
 
-  expect(await listFeedLogIds(author)).toEqual([logId]);
-  expect(await listFeedLogIds(viewer)).toEqual([logId]);
+  expect(await listFeedLogIds(fixture[readerRole])).toEqual([fixture.logId]);
 });
 
 describe('reports', () => {
@@ -150,7 +152,7 @@ describe('reports', () => {
     );
   });
 
-  test('list-reports says so when the limit omits reports', async () => {
+  test('list-reports prints a notice when the limit omits reports', async () => {
     const { coach, viewer, logId } = await createTeammatePost(server);
     await reportContent(viewer, 'post', logId);
     await reportContent(coach, 'post', logId);

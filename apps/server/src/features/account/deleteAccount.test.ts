@@ -1,8 +1,8 @@
 import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { getCoachEndpoint } from '@coached/api/endpoints/coaches';
-import { listLogsEndpoint } from '@coached/api/endpoints/logs';
 import { describe, expect, test } from 'vitest';
 import { createUsersOfEveryFeature, listTablesContaining } from '../../../test/accountFixtures.ts';
+import { listLogs } from '../../../test/logFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { deactivateMembership } from '../coaches/queries.ts';
 
@@ -21,7 +21,7 @@ test('revokes the access token and the refresh token at once', async () => {
 
   await member.call(deleteAccountEndpoint, {});
 
-  await expect(member.call(listLogsEndpoint, {})).rejects.toMatchObject({ status: 401 });
+  await expect(listLogs(member)).rejects.toMatchObject({ status: 401 });
 });
 
 test('leaves no row about a member who used every feature', async () => {
@@ -70,7 +70,7 @@ test('keeps the logs of members when their coach is deleted', async () => {
 
   await coach.call(deleteAccountEndpoint, {});
 
-  expect((await member.call(listLogsEndpoint, { query: {} })).items).toEqual([log]);
+  expect(await listLogs(member)).toEqual([log]);
 });
 
 test('removes the workouts of a deleted coach that nobody logged', async () => {
@@ -116,7 +116,7 @@ describe('a coach with more than one batch of members', () => {
 
     await coach.call(deleteAccountEndpoint, {});
 
-    await expect(coach.call(listLogsEndpoint, {})).rejects.toMatchObject({ status: 401 });
+    await expect(listLogs(coach)).rejects.toMatchObject({ status: 401 });
   });
 
   test('loses their email address before the job runs', async () => {
@@ -153,6 +153,6 @@ describe('a coach with more than one batch of members', () => {
     await coach.call(deleteAccountEndpoint, {});
     await server.runQueuedJobs();
 
-    expect((await member.call(listLogsEndpoint, {})).items).toContainEqual(log);
+    expect(await listLogs(member)).toContainEqual(log);
   });
 });

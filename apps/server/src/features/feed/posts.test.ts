@@ -62,7 +62,7 @@ describe('visibility', () => {
   });
 
   test.each(['author', 'viewer', 'coach'])(
-    'an unshared log is no post for the %s',
+    'an unshared log is not in the feed of the %s',
     async (role) => {
       const fixture = await createTeammatePost(server, { isShared: false });
 

@@ -59,7 +59,7 @@ describe('kudos and emoji', () => {
   test.each([
     ['kudos', '❤️'],
     ['❤️', 'kudos'],
-  ])('taking back %s without its id leaves %s', async (symbol, remainingSymbol) => {
+  ])('deleting %s without its id leaves %s', async (symbol, remainingSymbol) => {
     const { viewer, logId } = await createTeammatePost(server);
     await saveReaction(viewer, { logId, type: 'kudos' });
     await saveReaction(viewer, { logId, type: 'emoji', emoji: '❤️' });

@@ -2,7 +2,6 @@ import {
   acceptFriendChallengeEndpoint,
   declineFriendChallengeEndpoint,
 } from '@coached/api/endpoints/friendChallenges';
-import { deleteLogEndpoint, editLogEndpoint } from '@coached/api/endpoints/logs';
 import { getWorkoutEndpoint } from '@coached/api/endpoints/workouts';
 import { libraryWorkouts } from '@coached/content/libraryWorkouts';
 import { describe, expect, test } from 'vitest';
@@ -15,6 +14,7 @@ import {
   removeFriend,
   sendFriendChallenge,
 } from '../../../test/friendFixtures.ts';
+import { deleteLog, editLog } from '../../../test/logFixtures.ts';
 import { registerTestDevice } from '../../../test/pushFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
@@ -206,19 +206,18 @@ describe('completion', () => {
   test('is undone, back to accepted, by deleting the log', async () => {
     const { ben, input } = await createChallenge();
     await ben.call(acceptFriendChallengeEndpoint, input);
-    const { clientId } = await ben.saveLog({ workoutId });
+    const log = await ben.saveLog({ workoutId });
 
-    await ben.call(deleteLogEndpoint, { params: { clientId } });
+    await deleteLog(ben, log);
 
     expect(await getOnlyChallenge(ben)).toMatchObject({ status: 'accepted' });
   });
 
   test('is undone by moving the log out of the window', async () => {
     const { ben } = await createChallenge();
-    const { clientId } = await ben.saveLog({ workoutId });
+    const log = await ben.saveLog({ workoutId });
 
-    const body = { startedAt: '2027-01-12T12:00:00Z' };
-    await ben.call(editLogEndpoint, { params: { clientId }, body });
+    await editLog(ben, log, { startedAt: '2027-01-12T12:00:00Z' });
 
     expect(await getOnlyChallenge(ben)).toMatchObject({ status: 'sent' });
   });
@@ -257,11 +256,18 @@ test('unfriending hides the challenges between the two members', async () => {
 });
 
 describe('without a subscription', () => {
-  test('sending and accepting are refused', async () => {
-    const { ana, ben, input } = await createChallenge();
+  test('sending is refused', async () => {
+    const { ana, ben } = await createChallenge();
     await deleteEntitlement(server, ben);
 
     await expect(sendFriendChallenge(ben, ana, workoutId)).rejects.toMatchObject({ status: 402 });
+  });
+
+  test('accepting is refused', async () => {
+    const { ben, input } = await createChallenge();
+
+    await deleteEntitlement(server, ben);
+
     await expect(ben.call(acceptFriendChallengeEndpoint, input)).rejects.toMatchObject({
       status: 402,
     });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { blockMemberEndpoint, unblockMemberEndpoint } from '@coached/api/endpoints/moderation';
+import { unblockMemberEndpoint } from '@coached/api/endpoints/moderation';
 import { describe, expect, test } from 'vitest';
+import { blockMember } from '../../../test/feedFixtures.ts';
 import {
   addFriend,
   createFriendPair,
@@ -151,7 +152,7 @@ describe('a declined request', () => {
     const { ana, ben } = await createRequest();
     await removeFriend(ben, ana);
 
-    await ana.call(blockMemberEndpoint, { params: { userId: ben.userId } });
+    await blockMember(ana, ben);
     await ana.call(unblockMemberEndpoint, { params: { userId: ben.userId } });
     await addFriend(ana, ben);
 
@@ -183,7 +184,7 @@ test('a friend sees the time of an unshared log, and nothing else about it', asy
 
 test('neither member can send a request after a block', async () => {
   const { ana, ben } = await createMemberPair(server);
-  await server.insertRows('userBlocks', { blockerId: ana.userId, blockedId: ben.userId });
+  await blockMember(ana, ben);
 
   await expect(addFriend(ben, ana)).rejects.toMatchObject({ status: 404 });
   await expect(addFriend(ana, ben)).rejects.toMatchObject({ status: 404 });

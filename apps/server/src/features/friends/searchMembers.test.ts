@@ -1,5 +1,6 @@
 import { searchMembersEndpoint } from '@coached/api/endpoints/friends';
 import { expect, test } from 'vitest';
+import { blockMember } from '../../../test/feedFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = await setUpTestServer();
@@ -56,7 +57,7 @@ test('omits suspended users', async () => {
 
 test('a block hides both members from each other', async () => {
   const blocker = await server.createMember({ displayName: 'Noor' });
-  await server.insertRows('userBlocks', { blockerId: blocker.userId, blockedId: caller.userId });
+  await blockMember(blocker, caller);
 
   expect([await searchNames('noor'), await searchNames('caller', blocker)]).toEqual([[], []]);
 });

@@ -2,11 +2,13 @@ import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { leaveCoachEndpoint } from '@coached/api/endpoints/coaches';
 import { getLeaderboardEndpoint } from '@coached/api/endpoints/leaderboard';
 import { describe, expect, test } from 'vitest';
+import { blockMember } from '../../../test/feedFixtures.ts';
 import {
   addFriend,
   createFriendship,
   insertTeammateStreaks,
 } from '../../../test/friendFixtures.ts';
+import { saveLogsOn } from '../../../test/logFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = await setUpTestServer();
@@ -15,8 +17,7 @@ const MONDAYS = ['2027-01-11', '2027-01-04', '2026-12-28'];
 
 async function createMemberWithStreak(displayName: string, weekCount: number, coachId?: string) {
   const member = await server.createMember({ displayName, daysPerWeek: 1, coachId });
-  const dates = MONDAYS.slice(0, weekCount);
-  await Promise.all(dates.map((date) => member.saveLog({ startedAt: `${date}T12:00:00Z` })));
+  await saveLogsOn(member, MONDAYS.slice(0, weekCount));
   return member;
 }
 
@@ -116,11 +117,7 @@ describe('below the top 50', () => {
     ['is tied', ({ ana }) => ana.saveLog({ startedAt: '2027-01-04T12:00:00Z' })],
     ['has left', ({ ben, coachId }) => ben.call(leaveCoachEndpoint, { params: { coachId } })],
     ['is deleted', ({ ben }) => ben.call(deleteAccountEndpoint, {})],
-    [
-      'has blocked the caller',
-      ({ ana, ben }) =>
-        server.insertRows('userBlocks', { blockerId: ben.userId, blockedId: ana.userId }),
-    ],
+    ['has blocked the caller', ({ ana, ben }) => blockMember(ben, ana)],
   ])('a teammate who %s is not ahead', async (_description, applyChange) => {
     const community = await createLargeCommunity();
 
@@ -135,7 +132,7 @@ test('a blocked teammate has no row and leaves no gap in the ranks', async () =>
   const { coachId } = await server.createCoach();
   const ana = await createMemberWithStreak('Ana', 1, coachId);
   const ben = await createMemberWithStreak('Ben', 2, coachId);
-  await server.insertRows('userBlocks', { blockerId: ana.userId, blockedId: ben.userId });
+  await blockMember(ana, ben);
 
   expect(await listRows(ana, 'teammates')).toEqual([[1, 'Ana', 1]]);
 });

@@ -26,12 +26,19 @@ describe.each([
   ['viewer', 'author'],
   ['author', 'viewer'],
 ])('after the %s blocks the %s', (blockerRole, blockedRole) => {
-  test('the viewer can neither see the post nor comment on it', async () => {
+  test('the viewer no longer sees the post', async () => {
     const fixture = await createTeammatePost(server);
 
     await blockMember(fixture[blockerRole], fixture[blockedRole]);
 
     expect(await listFeedLogIds(fixture.viewer)).toEqual([]);
+  });
+
+  test('the viewer cannot comment on the post', async () => {
+    const fixture = await createTeammatePost(server);
+
+    await blockMember(fixture[blockerRole], fixture[blockedRole]);
+
     await expect(saveComment(fixture.viewer, fixture.logId, 'Hi')).rejects.toMatchObject({
       code: 'not_found',
     });

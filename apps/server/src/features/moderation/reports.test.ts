@@ -1,6 +1,5 @@
 import { deleteAccountEndpoint } from '@coached/api/endpoints/account';
 import { deleteReactionEndpoint } from '@coached/api/endpoints/feed';
-import { editLogEndpoint, listLogsEndpoint } from '@coached/api/endpoints/logs';
 import { describe, expect, test } from 'vitest';
 import {
   blockMember,
@@ -11,6 +10,7 @@ import {
   reportContent,
   saveComment,
 } from '../../../test/feedFixtures.ts';
+import { editLog, listLogs } from '../../../test/logFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 import { insertReport, listOpenReports, resolveReport } from './reportQueries.ts';
 
@@ -120,16 +120,14 @@ describe('the coach of the community', () => {
     await resolveReportAs(coach, report, 'removed');
 
     expect(await listFeedLogIds(author)).toEqual([]);
-    expect((await author.call(listLogsEndpoint, { query: {} })).items).toMatchObject([
-      { id: logId },
-    ]);
+    expect(await listLogs(author)).toMatchObject([{ id: logId }]);
   });
 
-  test('removes a post for good, although its author shares it again', async () => {
+  test('removes a post permanently, although its author shares it again', async () => {
     const { coach, author, clientId, report } = await createReportedPost();
     await resolveReportAs(coach, report, 'removed');
 
-    await author.call(editLogEndpoint, { params: { clientId }, body: { isShared: true } });
+    await editLog(author, { clientId }, { isShared: true });
 
     expect(await listFeedLogIds(coach)).toEqual([]);
   });
@@ -172,10 +170,16 @@ describe('the coach of the community', () => {
 
 describe('row-level security', () => {
   test('hides a report from another coach', async () => {
-    const { coach, report } = await createReportedPost();
+    const { coach } = await createReportedPost();
     const otherCoach = await server.createCoach();
 
     expect(await listReportsAs(otherCoach, coach.coachId)).toEqual([]);
+  });
+
+  test('does not let another coach resolve a report', async () => {
+    const { report } = await createReportedPost();
+    const otherCoach = await server.createCoach();
+
     await expect(resolveReportAs(otherCoach, report, 'removed')).rejects.toMatchObject({
       code: 'not_found',
     });

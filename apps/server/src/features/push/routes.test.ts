@@ -67,7 +67,7 @@ test('signing out unregisters only the device of that session', async () => {
   expect(await listTokens(tabletSession)).toEqual([tabletToken]);
 });
 
-test('the access token of a revoked session cannot take a token back', async () => {
+test('the access token of a revoked session cannot register the device of another user', async () => {
   const formerUser = await server.createUser();
   const currentUser = await server.createUser();
   await signOut(formerUser);

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getEntitlementEndpoint,
-  submitPurchaseEndpoint,
-} from '@coached/api/endpoints/subscription';
+import { submitPurchaseEndpoint } from '@coached/api/endpoints/subscription';
 import { DAY_MS } from '@coached/domain/duration';
 import { expect, test } from 'vitest';
+import { fetchEntitlement } from '../../../test/subscriptionFixtures.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = await setUpTestServer();
@@ -16,7 +14,7 @@ function submitPurchase(user, purchaseToken = `test:monthly:${randomUUID()}`) {
 test('makes a new user eligible for the trial', async () => {
   const user = await server.createUser();
 
-  expect(await user.call(getEntitlementEndpoint, {})).toMatchObject({
+  expect(await fetchEntitlement(user)).toMatchObject({
     active: false,
     isTrialEligible: true,
   });
@@ -34,7 +32,7 @@ test('offers no second trial after the first one expires', async () => {
 
   server.clock.advanceTime(8 * DAY_MS);
 
-  expect(await user.call(getEntitlementEndpoint, {})).toMatchObject({
+  expect(await fetchEntitlement(user)).toMatchObject({
     active: false,
     isTrialEligible: false,
   });
@@ -58,7 +56,7 @@ test('lets one purchase entitle only one account', async () => {
 test('gives a coach a complimentary entitlement', async () => {
   const coach = await server.createCoach();
 
-  expect(await coach.call(getEntitlementEndpoint, {})).toMatchObject({
+  expect(await fetchEntitlement(coach)).toMatchObject({
     active: true,
     expiresAt: null,
   });

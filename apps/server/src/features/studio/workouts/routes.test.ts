@@ -7,6 +7,7 @@ import {
 } from '@coached/api/endpoints/studioWorkouts';
 import { getWorkoutEndpoint } from '@coached/api/endpoints/workouts';
 import { describe, expect, test } from 'vitest';
+import { createTestChallenge } from '../../../../test/challengeFixtures.ts';
 import {
   AIR_SQUAT,
   listCoachWorkouts,
@@ -147,17 +148,7 @@ describe('a workout with a log that the coach cannot read', () => {
 
   test('gives its position in a challenge week to its replacement', async () => {
     const { coach, original, changeDuration } = await createLoggedPick();
-    const challengeId = randomUUID();
-    await server.insertRows('challenges', {
-      id: challengeId,
-      coachId: coach.coachId,
-      title: 'Winter',
-      startDate: '2027-01-11',
-      weeks: 4,
-      goalUnit: 'workouts',
-      goalTarget: 10,
-      status: 'active',
-    });
+    const { id: challengeId } = await createTestChallenge(server, { coach });
     await server.insertRows('challengeWeekWorkouts', {
       challengeId,
       workoutId: original.id,

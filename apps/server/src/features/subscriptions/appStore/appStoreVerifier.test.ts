@@ -277,7 +277,7 @@ describe('lost notifications', () => {
     expect(await fetchEntitlement(user)).toMatchObject({ active: true });
   });
 
-  test('asks again an hour after a failed refresh', async () => {
+  test('retries an hour after a failed refresh', async () => {
     const { user, subscription } = await createSubscriber();
     refundSubscription(subscription);
     appStore.state.isAvailable = false;
