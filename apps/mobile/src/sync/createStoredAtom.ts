@@ -20,7 +20,7 @@ function readStoredValue<Value>(
     return initialValue;
   }
   try {
-    // The format version vouches for the shape of the value.
+    // The format version guarantees the shape of the value.
     return envelopeSchema.parse(JSON.parse(text)).value as Value;
   } catch (error) {
     // The next write replaces `key`, so the unreadable text is kept under another.

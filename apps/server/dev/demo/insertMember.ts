@@ -1,5 +1,5 @@
 import { DAY_MS } from '@coached/domain/duration';
-import { drawUuid, type Random } from '@coached/domain/generator/random';
+import { drawInteger, drawUuid, type Random } from '@coached/domain/generator/random';
 import { goalSchema } from '@coached/domain/trainingOptions';
 import { toTimestamp } from '@coached/domain/zonedTime';
 import { saveSubscription } from '../../src/features/subscriptions/saveSubscription.ts';
@@ -7,7 +7,7 @@ import type { CommunityDefinition, MemberDefinition } from './content/communityD
 import type { DemoContext } from './demoContext.ts';
 import { insertLogs, type DemoLog } from './insertLogs.ts';
 import { onboardUser } from './onboardUser.ts';
-import { drawInteger, drawItem } from './sampling.ts';
+import { drawItem } from './sampling.ts';
 import { simulateHistory } from './simulateHistory.ts';
 
 export type DemoMember = Required<MemberDefinition> & {
@@ -17,12 +17,12 @@ export type DemoMember = Required<MemberDefinition> & {
 };
 
 function applyDefaults(random: Random, definition: MemberDefinition): Required<MemberDefinition> {
-  const mailbox = definition.name
+  const localPart = definition.name
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z]/g, '');
   return {
-    email: `${mailbox}@example.com`,
+    email: `${localPart}@example.com`,
     goal: drawItem(random, goalSchema.options),
     activityTypes: ['run', drawItem(random, ['ride', 'swim', 'walk'] as const)],
     idleWeekCount: 0,

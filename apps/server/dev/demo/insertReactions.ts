@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@coached/domain/duration';
 import { emojiSchema } from '@coached/domain/feed/reaction';
-import { drawBoolean, drawUuid, type Random } from '@coached/domain/generator/random';
+import { drawBoolean, drawInteger, drawUuid, type Random } from '@coached/domain/generator/random';
 import { toTimestamp } from '@coached/domain/zonedTime';
 import type { Insertable } from 'kysely';
 import type { Reactions } from '../../src/database/tables.ts';
@@ -9,7 +9,7 @@ import { DEMO_MEMBER } from './demoAccounts.ts';
 import type { DemoContext } from './demoContext.ts';
 import type { DemoLog } from './insertLogs.ts';
 import type { DemoMember } from './insertMember.ts';
-import { drawInteger, drawItem, drawItems } from './sampling.ts';
+import { drawItem, drawItems } from './sampling.ts';
 import { getLogEndMs } from './simulateHistory.ts';
 
 const MAX_POST_AGE_MS = 14 * DAY_MS;

@@ -2,7 +2,7 @@ import { builtInMovements } from '@coached/content/builtInMovements';
 import { libraryWorkouts } from '@coached/content/libraryWorkouts';
 import { buildLog, createWorkoutSnapshot, type WorkoutSnapshot } from '@coached/domain/buildLog';
 import { MINUTE_MS, SECOND_MS } from '@coached/domain/duration';
-import { drawBoolean, drawUuid, type Random } from '@coached/domain/generator/random';
+import { drawBoolean, drawInteger, drawUuid, type Random } from '@coached/domain/generator/random';
 import { addWeeks, getWeekStart, listDates, type LocalDate } from '@coached/domain/localDate';
 import type { Workout } from '@coached/domain/workout';
 import { logInputSchema, type WorkoutLog } from '@coached/domain/workoutLog';
@@ -10,7 +10,7 @@ import { getInstantMs, toTimestamp, type LocalTime } from '@coached/domain/zoned
 import type { CommunityDefinition, MemberDefinition } from './content/communityDefinition.ts';
 import { DEMO_MEMBER } from './demoAccounts.ts';
 import type { DemoContext } from './demoContext.ts';
-import { drawInteger, drawItem, drawItems } from './sampling.ts';
+import { drawItem, drawItems } from './sampling.ts';
 import { simulateActivity, simulateWorkout, type Fitness } from './simulateResults.ts';
 
 const HISTORY_WEEK_COUNT = 12;

@@ -4,12 +4,11 @@ import {
   estimateRoundSeconds,
   sumDrillSeconds,
 } from '@coached/domain/estimateWorkoutSeconds';
-import type { Random } from '@coached/domain/generator/random';
+import { drawInteger, type Random } from '@coached/domain/generator/random';
 import { indexMovements } from '@coached/domain/movement';
 import type { Level } from '@coached/domain/trainingOptions';
 import type { Workout } from '@coached/domain/workout';
 import type { ActivityType, Load, LogInput } from '@coached/domain/workoutLog';
-import { drawInteger } from './sampling.ts';
 
 /** A member was slower, and lifted less, the higher `weeksAgo` is. */
 export type Fitness = { level: Level; weeksAgo: number };

@@ -1,6 +1,6 @@
 import type { Demo } from '../demo.ts';
 
-// The imports are dynamic so that an error in one group does not stop work on another.
+// The imports are dynamic so that a `group` loads even when another group's module throws.
 const LOADER_BY_GROUP = new Map<string, () => Promise<Demo[]>>([
   ['floor', async () => (await import('./floor/floorDemos.ts')).FLOOR_DEMOS],
   ['standing', async () => (await import('./standing/standingDemos.ts')).STANDING_DEMOS],

@@ -2,7 +2,7 @@ import type { Demo } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
 import { mirrorPose } from './mirror.ts';
 
-type Motion = Pick<Demo, 'durationSec' | 'hasSlidingContact' | 'keyframes'>;
+type WalkingMotion = Pick<Demo, 'durationSec' | 'hasSlidingContact' | 'keyframes'>;
 
 const HEEL_STRIKE: Pose = {
   pelvisPosition: [0, 89.3],
@@ -16,7 +16,7 @@ const MID_STANCE: Pose = {
 };
 
 /** Returns two steps in place, with the hands and trunk angles of `upperBody`. */
-export function createWalkingMotion(upperBody: Pose): Motion {
+export function createWalkingMotion(upperBody: Pose): WalkingMotion {
   const legPoses = [HEEL_STRIKE, MID_STANCE, mirrorPose(HEEL_STRIKE), mirrorPose(MID_STANCE)];
   return {
     durationSec: 1.2,

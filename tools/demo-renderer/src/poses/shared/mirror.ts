@@ -31,15 +31,19 @@ export function mirrorPose(pose: Pose): Pose {
   };
 }
 
+/** Returns `keyframes` followed by their mirror image, which starts `durationSec` later. */
+export function appendMirroredKeyframes(keyframes: Keyframe[], durationSec: number): Keyframe[] {
+  return [
+    ...keyframes,
+    ...keyframes.map(([timeSec, pose]): Keyframe => [timeSec + durationSec, mirrorPose(pose)]),
+  ];
+}
+
 /** Appends a mirrored repetition and doubles `durationSec`. `equipment` is not mirrored. */
 export function alternateSides(demo: Demo): Demo {
-  const mirroredKeyframes = demo.keyframes.map(([timeSec, pose]): Keyframe => [
-    timeSec + demo.durationSec,
-    mirrorPose(pose),
-  ]);
   return {
     ...demo,
     durationSec: demo.durationSec * 2,
-    keyframes: [...demo.keyframes, ...mirroredKeyframes],
+    keyframes: appendMirroredKeyframes(demo.keyframes, demo.durationSec),
   };
 }

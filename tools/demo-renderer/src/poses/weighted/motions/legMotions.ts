@@ -1,6 +1,5 @@
-import type { Keyframe } from '../../../demo.ts';
 import type { FootPose, Pose } from '../../../pose.ts';
-import { mirrorPose } from '../../shared/mirror.ts';
+import { appendMirroredKeyframes } from '../../shared/mirror.ts';
 import { type Motion, createEvenRepetition } from '../../shared/motions.ts';
 import { HIP_STANCE } from '../../shared/standing.ts';
 
@@ -10,14 +9,10 @@ const UPRIGHT: Pose = { pelvisPosition: [1, 92.8] };
 /** Returns one repetition of `legPoses` on each side. `upperBody` is not mirrored. */
 function alternateLegs(legPoses: Pose[], upperBody: Pose, repetitionSec: number): Motion {
   const { keyframes, posterTimeSec } = createEvenRepetition(legPoses, repetitionSec);
-  const mirroredKeyframes = keyframes.map(([timeSec, pose]): Keyframe => [
-    timeSec + repetitionSec,
-    mirrorPose(pose),
-  ]);
   return {
     durationSec: repetitionSec * 2,
     posterTimeSec,
-    keyframes: [...keyframes, ...mirroredKeyframes].map(([timeSec, pose]) => [
+    keyframes: appendMirroredKeyframes(keyframes, repetitionSec).map(([timeSec, pose]) => [
       timeSec,
       { feet: HIP_STANCE, ...pose, ...upperBody },
     ]),
