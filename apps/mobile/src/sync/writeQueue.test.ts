@@ -174,7 +174,7 @@ describe('when the server refuses a write', () => {
     await pressButton('Discard change');
     await pressButton('Back');
 
-    expect(screen.getByText('0/4')).toBeOnTheScreen();
+    expect(await screen.findByText('0/4')).toBeOnTheScreen();
   });
 });
 

@@ -281,6 +281,6 @@ describe('the summary', () => {
     await pressButton('Discard');
     await pressButton('Discard workout');
 
-    expect(screen.getByText('0/4')).toBeOnTheScreen();
+    expect(await screen.findByText('0/4')).toBeOnTheScreen();
   });
 });

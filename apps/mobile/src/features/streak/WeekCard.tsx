@@ -5,7 +5,8 @@ import { Metric } from '../../ui/Metric.tsx';
 import { useWeeklyProgress } from './useWeeklyProgress.ts';
 import { WeekDays } from './WeekDays.tsx';
 
-export function WeekCard(): ReactElement {
+/** `isPending` shows dashes until the first log sync, because zeros would read as a lost streak. */
+export function WeekCard({ isPending = false }: { isPending?: boolean }): ReactElement {
   const { trainingDayCount, weeklyGoal, streakWeekCount } = useWeeklyProgress();
   return (
     <Card>
@@ -13,14 +14,14 @@ export function WeekCard(): ReactElement {
         <Column isFlexible>
           <Metric
             label="This week"
-            value={`${trainingDayCount}/${weeklyGoal}`}
+            value={`${isPending ? '–' : trainingDayCount}/${weeklyGoal}`}
             color={trainingDayCount >= weeklyGoal ? 'success' : 'text'}
           />
         </Column>
         <Column isFlexible>
           <Metric
             label="Week streak"
-            value={String(streakWeekCount)}
+            value={isPending ? '–' : String(streakWeekCount)}
             color={streakWeekCount > 0 ? 'accent' : 'text'}
           />
         </Column>
