@@ -47,7 +47,7 @@ describe('sign-in', () => {
   test('refreshes a rejected access token without signing the member out', async () => {
     await launchAs({ ...(await server.createMember()), accessToken: 'expired' });
 
-    expect(screen.getByText('0/4')).toBeOnTheScreen();
+    expect(await screen.findByText('0/4')).toBeOnTheScreen();
   });
 });
 
@@ -94,6 +94,17 @@ describe('Today', () => {
     await pressControl('radio', 'lb');
 
     expect(screen.queryByText(/waiting to sync/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('shows no streak count before the first log sync', async () => {
+    const phone = createTestPhone();
+    phone.state.fetch = async (url, init) =>
+      url.includes('/log_revisions') ? new Response(null, { status: 503 }) : fetch(url, init);
+    await phone.storeCredentials(await server.createMember());
+
+    await phone.launchApp();
+
+    expect(await screen.findByLabelText('Week streak: –')).toBeOnTheScreen();
   });
 
   test('prompts to generate a session only once the picks have loaded', async () => {
@@ -150,6 +161,15 @@ describe('the library', () => {
 
     expect(screen.getByText(secondWorkout.title)).toBeOnTheScreen();
     expect(screen.queryByText(firstWorkout.title)).toBeNull();
+  });
+
+  test('shows an error while offline without cached pages', async () => {
+    const phone = await launchAs(await server.createVisitor());
+    await phone.setOnline(false);
+
+    await openTab('Library');
+
+    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
   });
 
   test('offers to clear a search without results', async () => {

@@ -57,10 +57,12 @@ export function Feed(): ReactElement {
         renderItem={({ item }) => <PostCard post={item} hasCommentButton />}
         ListHeaderComponent={
           <Column>
-            <OfflineBanner
-              message="You’re offline. These are saved posts, and your reactions will send later."
-              error={query.error}
-            />
+            {query.data && (
+              <OfflineBanner
+                message="You’re offline. These are saved posts, and your reactions will send later."
+                error={query.error}
+              />
+            )}
             <AnnouncementCard />
           </Column>
         }

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { getQueryKey } from '../../sync/apiQueries.ts';
 import { usePullToRefresh } from '../../sync/usePullToRefresh.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { ListContent } from '../../ui/scrolling.tsx';
+import { ListContent, ScrollContent } from '../../ui/scrolling.tsx';
 import { useMovementById } from '../movements/useMovements.ts';
 import { WorkoutCard } from '../workouts/WorkoutCard.tsx';
 import { filterWorkouts } from './filterWorkouts.ts';
@@ -23,16 +23,30 @@ function listCachedWorkouts(queryClient: QueryClient): Workout[] {
   );
 }
 
-type CachedWorkoutListProps = { filters: LibraryFilters; emptyState: ReactElement };
+type CachedWorkoutListProps = {
+  filters: LibraryFilters;
+  /** Shown when no cached workout matches `filters`. */
+  emptyState: ReactElement;
+  /** Shown when the cache has no workouts. */
+  errorState: ReactElement;
+};
 
 /** Lists the workouts that match `filters` among the cached pages of all library queries. */
-export function CachedWorkoutList({ filters, emptyState }: CachedWorkoutListProps): ReactElement {
+export function CachedWorkoutList({
+  filters,
+  emptyState,
+  errorState,
+}: CachedWorkoutListProps): ReactElement {
   const queryClient = useQueryClient();
   const movementById = useMovementById();
   const refresh = usePullToRefresh();
+  const workouts = listCachedWorkouts(queryClient);
+  if (workouts.length === 0) {
+    return <ScrollContent refresh={refresh}>{errorState}</ScrollContent>;
+  }
   return (
     <ListContent
-      data={filterWorkouts(listCachedWorkouts(queryClient), filters, movementById)}
+      data={filterWorkouts(workouts, filters, movementById)}
       refresh={refresh}
       renderItem={({ item }) => <WorkoutCard workout={item} />}
       ListHeaderComponent={

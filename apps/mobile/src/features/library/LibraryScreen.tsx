@@ -8,6 +8,7 @@ import { useSearchText } from '../../forms/useSearchText.ts';
 import { Carousel } from '../../navigation/Carousel.tsx';
 import { usePagedApiQuery } from '../../sync/apiQueries.ts';
 import { PagedList } from '../../sync/PagedList.tsx';
+import { QueryPlaceholder } from '../../sync/QueryPlaceholder.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -54,7 +55,11 @@ export function LibraryScreen(): ReactElement {
         </Carousel>
       </Column>
       {!query.data && query.error instanceof NetworkError ? (
-        <CachedWorkoutList filters={filters} emptyState={emptyState} />
+        <CachedWorkoutList
+          filters={filters}
+          emptyState={emptyState}
+          errorState={<QueryPlaceholder query={query} />}
+        />
       ) : (
         <PagedList
           query={query}

@@ -1,3 +1,5 @@
+import { ResponseError } from '@coached/api/errors';
+import { getErrorText } from '@coached/api/getErrorText';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, type ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -6,7 +8,9 @@ import { useEntitlementSync } from './entitlementState.ts';
 
 /** Replaces gated content while the cached entitlement is missing or older than 24 hours. */
 export function VerificationPrompt(): ReactElement {
-  const { isFetching, refetch } = useEntitlementSync();
+  const { error, isFetching, refetch } = useEntitlementSync();
+  const errorText =
+    error instanceof ResponseError ? getErrorText(error) : 'Connect to the internet and try again.';
 
   useEffect(() => {
     void refetch({ cancelRefetch: false });
@@ -18,7 +22,7 @@ export function VerificationPrompt(): ReactElement {
     <EmptyState
       icon={CloudOff}
       title="Can’t check your subscription"
-      message="Connect to the internet and try again. Everything you’ve logged is safe."
+      message={`${errorText} Everything you’ve logged is safe.`}
       action={{ label: 'Try again', onPress: () => void refetch() }}
     />
   );
