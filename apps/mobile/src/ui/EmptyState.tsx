@@ -19,7 +19,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <AppText variant="secondary" isCentered>
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <Button
+          {...action}
+          style={{ marginTop: SPACING.small, paddingHorizontal: SPACING.section }}
+        />
+      )}
     </Column>
   );
 }

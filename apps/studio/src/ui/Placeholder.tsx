@@ -25,7 +25,7 @@ export function Placeholder({
       <Text ff="heading" fw={700} fz="h2" lh={1.2}>
         {title}
       </Text>
-      <Text c="dimmed" maw={420} mb="xs">
+      <Text c="dimmed" maw={420} mb="xs" style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {action}

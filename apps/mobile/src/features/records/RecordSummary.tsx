@@ -22,7 +22,7 @@ export function RecordSummary({
   return (
     <>
       <Row gap="none" isWrapping style={styles.line}>
-        <AppText variant="strong" style={styles.name}>
+        <AppText variant="strong" numberOfLines={3} style={styles.name}>
           {movementId === null ? log.title : getMovementName(movementById, movementId)}
         </AppText>
         <AppText variant="cardTitle" color="record" maxFontSizeMultiplier={1.4}>

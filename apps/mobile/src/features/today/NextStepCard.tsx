@@ -32,7 +32,9 @@ function StepText({
       <AppText variant="label" color="accent">
         {reason}
       </AppText>
-      <AppText variant="cardTitle">{title}</AppText>
+      <AppText variant="cardTitle" numberOfLines={3}>
+        {title}
+      </AppText>
       <AppText variant="secondary">{details}</AppText>
     </Column>
   );
