@@ -47,7 +47,7 @@ test.describe('in New York', () => {
 
     await schedulePick(page, '2027-01-18T06:00');
 
-    await expect(page.getByText('Scheduled for 18 Jan 2027, 06:00')).toBeVisible();
+    await expect(page.getByText('Scheduled for Jan 18 at 6:00 AM')).toBeVisible();
     expect(await listStudioPicks(coach)).toMatchObject([
       { publishedAt: '2027-01-18T11:00:00.000Z' },
     ]);
@@ -69,7 +69,7 @@ test('a scheduled pick can be published now', async ({ page }) => {
   await page.getByLabel('Now').check();
   await page.getByRole('button', { name: 'Publish' }).click();
 
-  await expect(page.getByRole('listitem')).toContainText('Published 13 Jan');
+  await expect(page.getByRole('listitem')).toContainText('Published Jan 13');
 });
 
 test('the keyboard moves a pick down twice', async ({ page }) => {

@@ -3,20 +3,26 @@ import {
   reorderPicksEndpoint,
   type StudioPick,
 } from '@coached/api/endpoints/studioPicks';
+import { formatShortDate } from '@coached/domain/localDate';
 import type { Workout } from '@coached/domain/workout';
+import { formatLocalTime, getLocalDateTime } from '@coached/domain/zonedTime';
 import { Badge, Button, Group } from '@mantine/core';
 import { CalendarClock } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/useApiMutation.ts';
+import { getBrowserTime } from '../../ui/browserTime.ts';
 import { ListItemControls } from '../../ui/ListItemControls.tsx';
 import { RowList } from '../../ui/RowList.tsx';
 import { WorkoutLabel } from '../workouts/WorkoutLabel.tsx';
 
-const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
-const DATE_TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
-  dateStyle: 'medium',
-  timeStyle: 'short',
-});
+function formatPickStatus({ publishedAt, isScheduled }: StudioPick): string {
+  const { timezone, today } = getBrowserTime();
+  const { date, time } = getLocalDateTime(Date.parse(publishedAt), timezone);
+  const dateText = formatShortDate(date, today);
+  return isScheduled
+    ? `Scheduled for ${dateText} at ${formatLocalTime(time, false)}`
+    : `Published ${dateText}`;
+}
 
 type PickListProps = { picks: StudioPick[]; onReschedule: (workout: Workout) => void };
 
@@ -43,12 +49,10 @@ export function PickList({ picks, onReschedule }: PickListProps): ReactElement {
                 leftSection={<CalendarClock size={14} />}
                 onClick={() => onReschedule(pick.workout)}
               >
-                Scheduled for {DATE_TIME_FORMAT.format(Date.parse(pick.publishedAt))}
+                {formatPickStatus(pick)}
               </Button>
             ) : (
-              <Badge color="success">
-                Published {DATE_FORMAT.format(Date.parse(pick.publishedAt))}
-              </Badge>
+              <Badge color="success">{formatPickStatus(pick)}</Badge>
             )}
             <ListItemControls
               name={pick.workout.title}
