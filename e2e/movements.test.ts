@@ -24,6 +24,35 @@ test('a new movement starts with the cues of its source', async ({ page }) => {
   );
 });
 
+test('Escape closes an unchanged form at once', async ({ page }) => {
+  await openStudio(page, await server.createCoach(), '/movements');
+  await page.getByRole('button', { name: 'New movement' }).click();
+
+  await page.getByLabel('Name').press('Escape');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a changed form keeps its text when the discard dialog is dismissed', async ({ page }) => {
+  await startFromAirSquat(page);
+  await page.getByLabel('Name').fill('Tempo Squat');
+
+  await page.getByLabel('Name').press('Escape');
+  await page.getByRole('button', { name: 'Discard' }).press('Escape');
+
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeHidden();
+  await expect(page.getByLabel('Name')).toHaveValue('Tempo Squat');
+});
+
+test('Discard closes a changed form', async ({ page }) => {
+  await startFromAirSquat(page);
+
+  await page.getByLabel('Name').press('Escape');
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('an invalid clip address shows an error beside its field', async ({ page }) => {
   await startFromAirSquat(page);
 

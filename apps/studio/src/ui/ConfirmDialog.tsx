@@ -25,7 +25,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Modal opened={isOpen} title={title} onClose={onClose} centered>
+    <Modal stackId="confirmation" opened={isOpen} title={title} onClose={onClose} centered>
       <Text>{children}</Text>
       <DialogActions onCancel={onClose}>
         <Button color={isDestructive ? 'danger' : 'accent'} loading={isPending} onClick={onConfirm}>

@@ -2,7 +2,7 @@ import { saveCoachMovementEndpoint } from '@coached/api/endpoints/studioMovement
 import { MAX_COACH_MOVEMENT_COUNT } from '@coached/domain/coachMovement';
 import type { Movement } from '@coached/domain/movement';
 import { Button, Stack, Textarea, TextInput } from '@mantine/core';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { describeLimitError } from '../../api/describeLimitError.ts';
 import { useApiMutation } from '../../api/useApiMutation.ts';
 import { useSchemaForm } from '../../forms/useSchemaForm.ts';
@@ -15,10 +15,18 @@ type MovementFormProps = {
   catalog: MovementCatalog;
   /** An id that is not in `catalog` creates a movement. */
   movementId: string;
-  onClose: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
+  onSaved: () => void;
+  onCancel: () => void;
 };
 
-export function MovementForm({ catalog, movementId, onClose }: MovementFormProps): ReactElement {
+export function MovementForm({
+  catalog,
+  movementId,
+  onDirtyChange,
+  onSaved,
+  onCancel,
+}: MovementFormProps): ReactElement {
   const { movements, movementById } = catalog;
   const builtInMovements = movements.filter(({ isBuiltIn }) => isBuiltIn);
   const saveMovement = useApiMutation(saveCoachMovementEndpoint, {
@@ -28,7 +36,7 @@ export function MovementForm({ catalog, movementId, onClose }: MovementFormProps
         error,
         `You can have ${MAX_COACH_MOVEMENT_COUNT} movements. Edit one that you don’t use.`,
       ),
-    onSuccess: onClose,
+    onSuccess: onSaved,
   });
   const { form, handleSubmit } = useSchemaForm({
     schema: createMovementFormSchema(
@@ -37,6 +45,10 @@ export function MovementForm({ catalog, movementId, onClose }: MovementFormProps
     initialValues: toMovementFormValues(movementById.get(movementId), builtInMovements),
     onSubmit: (body) => saveMovement.mutate({ params: { movementId }, body }),
   });
+  const isDirty = form.isDirty();
+
+  // A layout effect reports `isDirty` before the next key event is handled.
+  useLayoutEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   /** Copies the name and cues of `source`, except over text that the coach typed. */
   function selectSource(source: Movement): void {
@@ -79,7 +91,7 @@ export function MovementForm({ catalog, movementId, onClose }: MovementFormProps
           {...form.getInputProps('clipUrl')}
         />
       </Stack>
-      <DialogActions onCancel={onClose}>
+      <DialogActions onCancel={onCancel}>
         <Button type="submit" loading={saveMovement.isPending}>
           Save
         </Button>

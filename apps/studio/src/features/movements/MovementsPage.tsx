@@ -1,4 +1,4 @@
-import { Box, Button, Group, Modal, Text } from '@mantine/core';
+import { Box, Button, Group, Text } from '@mantine/core';
 import { Pencil, PersonStanding, Plus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
@@ -8,13 +8,12 @@ import { Placeholder } from '../../ui/Placeholder.tsx';
 import { QueryContent } from '../../ui/QueryContent.tsx';
 import { RowList } from '../../ui/RowList.tsx';
 import { DemoButton } from './DemoButton.tsx';
-import { MovementForm } from './MovementForm.tsx';
+import { MovementDialog } from './MovementDialog.tsx';
 import { useMovementCatalog, type MovementCatalog } from './useMovementCatalog.ts';
 
 export function MovementsPage(): ReactElement {
   const catalogQuery = useMovementCatalog();
   const [editedId, setEditedId] = useState<string | null>(null);
-  const closeForm = (): void => setEditedId(null);
 
   function renderList({ movements }: MovementCatalog): ReactElement {
     const ownMovements = movements.filter(({ isBuiltIn }) => !isBuiltIn);
@@ -62,23 +61,7 @@ export function MovementsPage(): ReactElement {
       }
     >
       <QueryContent query={catalogQuery}>{renderList}</QueryContent>
-      <Modal
-        opened={editedId !== null}
-        title={
-          catalogQuery.data?.movementById.has(editedId ?? '') ? 'Edit movement' : 'New movement'
-        }
-        size="lg"
-        closeOnClickOutside={false}
-        onClose={closeForm}
-      >
-        <QueryContent query={catalogQuery}>
-          {(catalog) =>
-            editedId !== null && (
-              <MovementForm catalog={catalog} movementId={editedId} onClose={closeForm} />
-            )
-          }
-        </QueryContent>
-      </Modal>
+      <MovementDialog movementId={editedId} onClose={() => setEditedId(null)} />
     </Page>
   );
 }
