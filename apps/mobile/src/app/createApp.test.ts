@@ -205,3 +205,14 @@ test('offers the export to a suspended user whose profile cannot load', async ()
   expect(await screen.findByText('This account is suspended. Contact support.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export my data' })).toBeOnTheScreen();
 });
+
+test('shows 0/4 to a member without logs after an offline launch', async () => {
+  const phone = await launchAs(await server.createMember());
+  await screen.findByText('0/4');
+  await phone.killApp();
+
+  await phone.setOnline(false);
+  await phone.launchApp();
+
+  expect(await screen.findByText('0/4')).toBeOnTheScreen();
+});

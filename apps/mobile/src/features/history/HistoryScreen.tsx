@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListContent } from '../../ui/scrolling.tsx';
 import { logsAtom } from '../logs/logsAtom.ts';
+import { hasSyncedLogsAtom } from '../logs/syncedLogs.ts';
 import { useLogSync } from '../logs/useLogSync.ts';
 import { LogRow } from './LogRow.tsx';
 import { UnsyncedLogWrites } from './UnsyncedLogWrites.tsx';
@@ -44,6 +45,7 @@ const HistoryItem = memo(function HistoryItem({ log, newerLog }: HistoryItemProp
 export function HistoryScreen(): ReactElement {
   const logs = useAtomValue(logsAtom);
   const logSync = useLogSync();
+  const hasSyncedLogs = useAtomValue(hasSyncedLogsAtom);
   const refresh = usePullToRefresh();
   const openLogActivity = useOpenLogActivity();
 
@@ -73,9 +75,7 @@ export function HistoryScreen(): ReactElement {
             <UnsyncedLogWrites />
           </Column>
         }
-        ListEmptyComponent={
-          logSync.data === undefined ? <QueryPlaceholder query={logSync} /> : emptyState
-        }
+        ListEmptyComponent={hasSyncedLogs ? emptyState : <QueryPlaceholder query={logSync} />}
         renderItem={({ item: log, index }) => <HistoryItem log={log} newerLog={logs[index - 1]} />}
       />
     </StackScreen>

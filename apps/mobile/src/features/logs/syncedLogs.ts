@@ -19,6 +19,9 @@ export const syncedLogsAtom = createStoredAtom<SyncedLogs>('logs', {
   logByClientId: {},
 });
 
+/** False until this device has received all of the member's logs once, even if there are none. */
+export const hasSyncedLogsAtom = createStoredAtom('hasSyncedLogs', false);
+
 type LogUpdate = Pick<LogRevision, 'clientId' | 'log'>;
 
 function isNewer(log: StoredLog | null, knownLog: StoredLog | null | undefined): boolean {
@@ -59,5 +62,7 @@ export async function syncLogs(account: Account): Promise<void> {
   }
   if (hasMore) {
     await syncLogs(account);
+  } else {
+    account.store.set(hasSyncedLogsAtom, true);
   }
 }

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ScrollContent } from '../../ui/scrolling.tsx';
 import { useOpenLogActivity } from '../history/useOpenLogActivity.ts';
 import { logsAtom } from '../logs/logsAtom.ts';
+import { hasSyncedLogsAtom } from '../logs/syncedLogs.ts';
 import { useLogSync } from '../logs/useLogSync.ts';
 import { LatestRecords } from '../records/LatestRecords.tsx';
 import { WeekCard } from '../streak/WeekCard.tsx';
@@ -23,8 +24,9 @@ import { WeeklyTrend } from './WeeklyTrend.tsx';
 function ProgressFigures(): ReactElement {
   const logs = useAtomValue(logsAtom);
   const logSync = useLogSync();
+  const hasSyncedLogs = useAtomValue(hasSyncedLogsAtom);
   const openLogActivity = useOpenLogActivity();
-  if (logs.length === 0 && logSync.data === undefined) {
+  if (logs.length === 0 && !hasSyncedLogs) {
     return <QueryPlaceholder query={logSync} />;
   }
   return (
