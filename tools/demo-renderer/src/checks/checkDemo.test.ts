@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createDemo } from '../../test/createDemo.ts';
-import { FOREARM_PLANK, HIGH_PLANK } from '../poses/shared/plank.ts';
-import { QUADRUPED } from '../poses/shared/quadruped.ts';
-import { STANDING } from '../poses/shared/standing.ts';
+import { FOREARM_PLANK, HIGH_PLANK } from '../poses/common/plank.ts';
+import { QUADRUPED } from '../poses/common/quadruped.ts';
+import { STANDING } from '../poses/common/standing.ts';
 import { checkDemo } from './checkDemo.ts';
 
 test.each([

@@ -1,7 +1,7 @@
 import { MathUtils, Vector3 } from 'three';
 import { expect, test } from 'vitest';
 import { createDemo } from '../../test/createDemo.ts';
-import { STANDING } from '../poses/shared/standing.ts';
+import { STANDING } from '../poses/common/standing.ts';
 import { createSampler } from './createSampler.ts';
 
 test('rejects a pose with two roots', () => {

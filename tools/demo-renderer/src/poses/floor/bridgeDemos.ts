@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { BRIDGE, SUPINE } from '../shared/lying.ts';
-import { createTwoPoseRepetition } from '../shared/motions.ts';
+import { BRIDGE, SUPINE } from '../common/lying.ts';
+import { createTwoPoseRepetition } from '../common/motions.ts';
 
 const HEELS_NEAR_HIPS: FootPose = { worldPosition: [39, 0, 11] };
 const BRIDGE_BOTTOM: Pose = { ...SUPINE, feet: HEELS_NEAR_HIPS };

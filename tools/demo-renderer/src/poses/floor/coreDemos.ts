@@ -1,12 +1,12 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { SUPINE } from '../shared/lying.ts';
-import { alternateSides } from '../shared/mirror.ts';
+import { SUPINE } from '../common/lying.ts';
+import { alternateSides } from '../common/mirror.ts';
 import {
   createTwoBreathHold,
   createTwoPoseRepetition,
   createContinuousRepetition,
-} from '../shared/motions.ts';
+} from '../common/motions.ts';
 
 function createStraightLeg(hipFlexionDeg: number): FootPose {
   return { hipAngles: [hipFlexionDeg, -1, 4], pitchDeg: 25 };

@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { createContinuousRepetition } from '../shared/motions.ts';
-import { STANDING } from '../shared/standing.ts';
+import { createContinuousRepetition } from '../common/motions.ts';
+import { STANDING } from '../common/standing.ts';
 import {
   type FootPlacement,
   type Stance,

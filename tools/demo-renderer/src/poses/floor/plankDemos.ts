@@ -1,12 +1,12 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
+import { alternateSides } from '../common/mirror.ts';
 import {
   createTwoBreathHold,
   createTwoPoseRepetition,
   createContinuousRepetition,
-} from '../shared/motions.ts';
-import { FOREARM_PLANK, PLANK_FEET } from '../shared/plank.ts';
+} from '../common/motions.ts';
+import { FOREARM_PLANK, PLANK_FEET } from '../common/plank.ts';
 
 const PALM_UNDER_SHOULDER: HandPose = { worldPosition: [32, 3, 20], palmContact: 1 };
 const LIFTED_PALM: HandPose = { worldPosition: [48, 10, 20], palmContact: 0.9 };

@@ -1,11 +1,11 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
-import { PRONE } from '../shared/lying.ts';
+import { PRONE } from '../common/lying.ts';
 import {
   createTwoBreathHold,
   createTwoPoseRepetition,
   createContinuousRepetition,
-} from '../shared/motions.ts';
+} from '../common/motions.ts';
 
 /** Shows the shape of the arms, which a side view foreshortens. */
 const ELEVATED_CAMERA = { cameraYawDeg: -62, cameraPitchDeg: 34 };

@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
-import { createContinuousRepetition } from '../shared/motions.ts';
-import { HIGH_PLANK, PUSH_UP_BOTTOM } from '../shared/plank.ts';
+import { createContinuousRepetition } from '../common/motions.ts';
+import { HIGH_PLANK, PUSH_UP_BOTTOM } from '../common/plank.ts';
 
 const HANDSTAND: Pose = {
   shoulderPosition: [0, 57.5],

@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createTwoPoseRepetition } from '../shared/motions.ts';
-import { QUADRUPED } from '../shared/quadruped.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createTwoPoseRepetition } from '../common/motions.ts';
+import { QUADRUPED } from '../common/quadruped.ts';
 
 const CAT: Pose = {
   ...QUADRUPED,

@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { SUPINE } from '../shared/lying.ts';
-import { createTwoBreathHold, createContinuousRepetition } from '../shared/motions.ts';
-import { QUADRUPED } from '../shared/quadruped.ts';
+import { SUPINE } from '../common/lying.ts';
+import { createTwoBreathHold, createContinuousRepetition } from '../common/motions.ts';
+import { QUADRUPED } from '../common/quadruped.ts';
 
 const CHILDS_POSE_START: Pose = {
   pelvisPosition: [0, 48],

@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createHold } from '../shared/motions.ts';
-import { ARMS_DOWN, STANDING } from '../shared/standing.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createHold } from '../common/motions.ts';
+import { ARMS_DOWN, STANDING } from '../common/standing.ts';
 import { HANDS_CLASPED } from './arms.ts';
 import { createCircles } from './createCircles.ts';
 

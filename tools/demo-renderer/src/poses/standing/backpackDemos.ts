@@ -1,11 +1,11 @@
 import type { Demo } from '../../demo.ts';
 import type { Equipment } from '../../equipment.ts';
 import type { HandPose, Pose } from '../../pose.ts';
-import { createSquatMotion } from '../shared/createSquatMotion.ts';
-import { createWalkingMotion } from '../shared/createWalkingMotion.ts';
-import { mirrorPose } from '../shared/mirror.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { HIP_HINGE, STANDING } from '../shared/standing.ts';
+import { createSquatMotion } from '../common/createSquatMotion.ts';
+import { createWalkingMotion } from '../common/createWalkingMotion.ts';
+import { mirrorPose } from '../common/mirror.ts';
+import { createRepetition } from '../common/motions.ts';
+import { HIP_HINGE, STANDING } from '../common/standing.ts';
 
 const BACKPACK_ON_CHEST: Equipment[] = [{ type: 'backpack', hold: 'chest' }];
 const BACKPACK_BETWEEN_HANDS: Equipment[] = [{ type: 'backpack', hold: 'sides' }];

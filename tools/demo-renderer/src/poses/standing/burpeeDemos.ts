@@ -1,8 +1,8 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { PLANK_FEET } from '../shared/plank.ts';
-import { HIP_STANCE, STANDING } from '../shared/standing.ts';
+import { createRepetition } from '../common/motions.ts';
+import { PLANK_FEET } from '../common/plank.ts';
+import { HIP_STANCE, STANDING } from '../common/standing.ts';
 import { createStraightArm } from './arms.ts';
 
 const FLOOR_HANDS: HandPose = { worldPosition: [30, 3, 25], palmContact: 1, elbowSwivelDeg: 15 };

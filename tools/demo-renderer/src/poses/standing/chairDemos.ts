@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { createRepetition } from '../shared/motions.ts';
+import { createRepetition } from '../common/motions.ts';
 
 const DIP_CONTACTS: Pose = {
   feet: { worldPosition: [68, 0, 11] },

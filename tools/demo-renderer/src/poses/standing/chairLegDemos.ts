@@ -1,9 +1,9 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { SUPINE } from '../shared/lying.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { ARMS_DOWN, HIP_STANCE, SQUAT_TOP, STANDING } from '../shared/standing.ts';
+import { SUPINE } from '../common/lying.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createRepetition } from '../common/motions.ts';
+import { ARMS_DOWN, HIP_STANCE, SQUAT_TOP, STANDING } from '../common/standing.ts';
 import { HANDS_ON_HIPS, createArmSwing } from './arms.ts';
 import { createSquatPose } from './createSquatPose.ts';
 

@@ -1,6 +1,6 @@
 import type { Keyframe } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { type Motion, createRepetition } from '../shared/motions.ts';
+import { type Motion, createRepetition } from '../common/motions.ts';
 
 type CircleTiming = { circleCount: number; circleDurationSec: number };
 

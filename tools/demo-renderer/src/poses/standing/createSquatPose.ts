@@ -1,5 +1,5 @@
 import type { Point, Pose } from '../../pose.ts';
-import { SQUAT_STANCE } from '../shared/standing.ts';
+import { SQUAT_STANCE } from '../common/standing.ts';
 import { createStraightArm } from './arms.ts';
 
 /** Returns a squat with horizontal arms and a forward gaze. */

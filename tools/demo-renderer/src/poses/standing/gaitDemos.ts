@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { alternateSides, mirrorPose } from '../shared/mirror.ts';
+import { alternateSides, mirrorPose } from '../common/mirror.ts';
 import { createArmSwing } from './arms.ts';
 import { NARROW_STANDING } from './singleLegStance.ts';
 

@@ -1,8 +1,8 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { SQUAT_STANCE } from '../shared/standing.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createRepetition } from '../common/motions.ts';
+import { SQUAT_STANCE } from '../common/standing.ts';
 import { HANDS_ON_HIPS } from './arms.ts';
 import { createCircles } from './createCircles.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';

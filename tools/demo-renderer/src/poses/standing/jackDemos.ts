@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { HandPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
+import { alternateSides } from '../common/mirror.ts';
 
 const ARMS_LEVEL: HandPose = {
   shoulderAngles: [95, 86, 12],

@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { HIP_STANCE, SQUAT_STANCE, STANDING } from '../shared/standing.ts';
+import { HIP_STANCE, SQUAT_STANCE, STANDING } from '../common/standing.ts';
 import { createStraightArm } from './arms.ts';
 import { createSquatPose } from './createSquatPose.ts';
 

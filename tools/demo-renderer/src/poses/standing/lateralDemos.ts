@@ -1,6 +1,6 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { Pose } from '../../pose.ts';
-import { alternateSides, mirrorPose } from '../shared/mirror.ts';
+import { alternateSides, mirrorPose } from '../common/mirror.ts';
 import { HANDS_CLASPED, createArmSwing } from './arms.ts';
 
 /** z is toward the athlete's right for both feet. */

@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { HIP_HINGE, HIP_STANCE, STANDING } from '../shared/standing.ts';
+import { createRepetition } from '../common/motions.ts';
+import { HIP_HINGE, HIP_STANCE, STANDING } from '../common/standing.ts';
 import { ARMS_CROSSED, HANDS_ON_HIPS, createStraightArm } from './arms.ts';
 import { LEFT_LEG_STANCE } from './singleLegStance.ts';
 

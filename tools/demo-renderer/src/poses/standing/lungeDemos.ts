@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { alternateSides, mirrorPose } from '../shared/mirror.ts';
-import { createRepetition } from '../shared/motions.ts';
-import { HIP_STANCE, STANDING } from '../shared/standing.ts';
+import { alternateSides, mirrorPose } from '../common/mirror.ts';
+import { createRepetition } from '../common/motions.ts';
+import { HIP_STANCE, STANDING } from '../common/standing.ts';
 import { HANDS_CLASPED, HANDS_ON_HIPS, createArmSwing } from './arms.ts';
 
 const LUNGE_START: Pose = { ...STANDING, hands: HANDS_ON_HIPS };

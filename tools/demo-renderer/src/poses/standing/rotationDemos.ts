@@ -1,8 +1,8 @@
 import { MathUtils } from 'three';
 import type { Demo } from '../../demo.ts';
 import type { FloorPoint, FootPose, HandPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createRepetition } from '../shared/motions.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createRepetition } from '../common/motions.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 
 const ANKLE_TO_BALL_CM = 13;

@@ -1,5 +1,5 @@
 import type { Pose } from '../../pose.ts';
-import { STANDING } from '../shared/standing.ts';
+import { STANDING } from '../common/standing.ts';
 
 export const NARROW_STANDING: Pose = { ...STANDING, feet: { worldPosition: [0, 0, 8], yawDeg: 4 } };
 

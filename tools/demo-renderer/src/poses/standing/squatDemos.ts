@@ -1,8 +1,8 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createHold, createRepetition } from '../shared/motions.ts';
-import { ARMS_DOWN, SQUAT_STANCE, SQUAT_TOP } from '../shared/standing.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createHold, createRepetition } from '../common/motions.ts';
+import { ARMS_DOWN, SQUAT_STANCE, SQUAT_TOP } from '../common/standing.ts';
 import { HANDS_CLASPED, createStraightArm } from './arms.ts';
 import { createSquatPose } from './createSquatPose.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';

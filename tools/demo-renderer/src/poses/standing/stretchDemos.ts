@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
-import { createHold } from '../shared/motions.ts';
-import { HIP_HINGE, STANDING } from '../shared/standing.ts';
+import { createHold } from '../common/motions.ts';
+import { HIP_HINGE, STANDING } from '../common/standing.ts';
 import { createStraightArm } from './arms.ts';
 import { LEFT_LEG_STANCE, NARROW_STANDING } from './singleLegStance.ts';
 

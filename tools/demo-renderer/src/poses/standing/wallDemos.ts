@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { Point, Pose } from '../../pose.ts';
-import { createHold, createRepetition } from '../shared/motions.ts';
-import { HIP_STANCE } from '../shared/standing.ts';
+import { createHold, createRepetition } from '../common/motions.ts';
+import { HIP_STANCE } from '../common/standing.ts';
 import { ARMS_CROSSED } from './arms.ts';
 
 function createWallPlank(legPitchDeg: number, wristPosition: Point, elbowSwivelDeg: number): Pose {

@@ -1,9 +1,9 @@
 import type { Demo, Keyframe } from '../../demo.ts';
 import type { Equipment } from '../../equipment.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { alternateSides } from '../shared/mirror.ts';
-import { createEvenRepetition } from '../shared/motions.ts';
-import { HIP_STANCE, STANDING } from '../shared/standing.ts';
+import { alternateSides } from '../common/mirror.ts';
+import { createEvenRepetition } from '../common/motions.ts';
+import { HIP_STANCE, STANDING } from '../common/standing.ts';
 
 const BOX_HEIGHT_CM = 50;
 const BOX: Equipment[] = [{ type: 'box', floorPosition: [62, 0], sizeCm: [50, BOX_HEIGHT_CM, 60] }];

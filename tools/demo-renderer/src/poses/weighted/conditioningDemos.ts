@@ -1,6 +1,6 @@
 import type { Demo } from '../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_STANCE, SQUAT_TOP } from '../shared/standing.ts';
+import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_STANCE, SQUAT_TOP } from '../common/standing.ts';
 
 const ROPE_HANDS: HandPose = {
   chestOffset: [14, -44, 38],

@@ -1,7 +1,7 @@
 import type { Demo } from '../../demo.ts';
 import type { Equipment } from '../../equipment.ts';
 import type { FootPose, HandPose, Pose } from '../../pose.ts';
-import { createEvenRepetition } from '../shared/motions.ts';
+import { createEvenRepetition } from '../common/motions.ts';
 
 const BAR_HEIGHT_CM = 228;
 const PULL_UP_BAR: Equipment[] = [{ type: 'pullUpBar', heightCm: BAR_HEIGHT_CM }];

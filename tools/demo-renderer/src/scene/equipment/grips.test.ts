@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createDemo } from '../../../test/createDemo.ts';
-import { STANDING } from '../../poses/shared/standing.ts';
+import { STANDING } from '../../poses/common/standing.ts';
 import { createSampler } from '../../rig/createSampler.ts';
 import { calculateAlternatingTransform, calculateGripTransform } from './grips.ts';
 

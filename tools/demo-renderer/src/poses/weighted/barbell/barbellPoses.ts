@@ -2,7 +2,7 @@ import { MathUtils, Vector3 } from 'three';
 import type { Equipment } from '../../../equipment.ts';
 import type { HandPose, Pose } from '../../../pose.ts';
 import { RIGHT } from '../../../rig/transforms.ts';
-import { STANDING } from '../../shared/standing.ts';
+import { STANDING } from '../../common/standing.ts';
 import { calculateStraightArmAngles } from '../motions/calculateStraightArmAngles.ts';
 import { DIP } from '../motions/liftingPoses.ts';
 

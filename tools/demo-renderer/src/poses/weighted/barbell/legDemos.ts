@@ -1,7 +1,7 @@
 import type { Demo } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
-import { BACK_RACK } from '../../shared/holds.ts';
-import { createEvenRepetition } from '../../shared/motions.ts';
+import { BACK_RACK } from '../../common/holds.ts';
+import { createEvenRepetition } from '../../common/motions.ts';
 import {
   DEADLIFT_BOTTOM,
   HIP_HINGE,
@@ -9,7 +9,7 @@ import {
   SQUAT_MIDDLE,
   SQUAT_TOP,
   STANDING,
-} from '../../shared/standing.ts';
+} from '../../common/standing.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import { ROMANIAN_BOTTOM, ROMANIAN_MIDDLE, ROMANIAN_TOP } from '../motions/liftingPoses.ts';
 import {

@@ -1,6 +1,6 @@
 import type { Demo, Keyframe } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
-import { DEADLIFT_BOTTOM, HIP_HINGE, HIP_STANCE, STANDING } from '../../shared/standing.ts';
+import { DEADLIFT_BOTTOM, HIP_HINGE, HIP_STANCE, STANDING } from '../../common/standing.ts';
 import {
   HANG_POSITION,
   PARTIAL_SQUAT,

@@ -1,6 +1,6 @@
 import type { Demo } from '../../../demo.ts';
 import type { Pose } from '../../../pose.ts';
-import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
+import { createArmRepetition, createEvenRepetition } from '../../common/motions.ts';
 import { BENT_OVER } from '../motions/liftingPoses.ts';
 import {
   BARBELL,

@@ -1,10 +1,10 @@
 import type { Demo } from '../../../demo.ts';
 import type { HandPose, Point, Pose } from '../../../pose.ts';
-import { createWalkingMotion } from '../../shared/createWalkingMotion.ts';
-import { TWO_DUMBBELLS } from '../../shared/holds.ts';
-import { alternateSides } from '../../shared/mirror.ts';
-import { createEvenRepetition } from '../../shared/motions.ts';
-import { ARMS_DOWN, STANDING } from '../../shared/standing.ts';
+import { createWalkingMotion } from '../../common/createWalkingMotion.ts';
+import { TWO_DUMBBELLS } from '../../common/holds.ts';
+import { alternateSides } from '../../common/mirror.ts';
+import { createEvenRepetition } from '../../common/motions.ts';
+import { ARMS_DOWN, STANDING } from '../../common/standing.ts';
 import { createDeadBugMotion, createRussianTwistMotion } from '../motions/coreMotions.ts';
 import { createMarchMotion } from '../motions/legMotions.ts';
 import { SWING_STANCE, WIDE_PLANK_FEET } from '../motions/liftingPoses.ts';

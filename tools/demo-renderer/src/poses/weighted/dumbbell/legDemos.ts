@@ -1,11 +1,11 @@
 import type { Demo } from '../../../demo.ts';
 import type { FootPose } from '../../../pose.ts';
-import { createSquatMotion } from '../../shared/createSquatMotion.ts';
-import { DUMBBELL_RACK, GOBLET_HOLD, TWO_DUMBBELLS } from '../../shared/holds.ts';
-import { BRIDGE, SUPINE } from '../../shared/lying.ts';
-import { alternateSides } from '../../shared/mirror.ts';
-import { createEvenRepetition } from '../../shared/motions.ts';
-import { DEADLIFT_BOTTOM, STANDING } from '../../shared/standing.ts';
+import { createSquatMotion } from '../../common/createSquatMotion.ts';
+import { DUMBBELL_RACK, GOBLET_HOLD, TWO_DUMBBELLS } from '../../common/holds.ts';
+import { BRIDGE, SUPINE } from '../../common/lying.ts';
+import { alternateSides } from '../../common/mirror.ts';
+import { createEvenRepetition } from '../../common/motions.ts';
+import { DEADLIFT_BOTTOM, STANDING } from '../../common/standing.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import {
   HANG_POSITION,

@@ -1,13 +1,13 @@
 import type { Demo } from '../../../demo.ts';
 import type { HandPose, Pose } from '../../../pose.ts';
-import { DUMBBELL_RACK, TWO_DUMBBELLS } from '../../shared/holds.ts';
+import { DUMBBELL_RACK, TWO_DUMBBELLS } from '../../common/holds.ts';
 import {
   DEADLIFT_BOTTOM,
   SQUAT_BOTTOM,
   SQUAT_MIDDLE,
   SQUAT_TOP,
   STANDING,
-} from '../../shared/standing.ts';
+} from '../../common/standing.ts';
 import { HANG_POSITION, PARTIAL_SQUAT, TRIPLE_EXTENSION } from '../motions/liftingPoses.ts';
 import { CHEST_HEIGHT_SWING } from '../motions/swingMotions.ts';
 import {

@@ -1,7 +1,7 @@
 import type { Demo } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
-import { TWO_DUMBBELLS } from '../../shared/holds.ts';
-import { alternateSides } from '../../shared/mirror.ts';
+import { TWO_DUMBBELLS } from '../../common/holds.ts';
+import { alternateSides } from '../../common/mirror.ts';
 import {
   BALANCE_ARM,
   SWING_DRIVE,

@@ -1,10 +1,10 @@
 import type { Demo } from '../../../demo.ts';
 import type { HandPose, Pose } from '../../../pose.ts';
-import { DUMBBELL_RACK, TWO_DUMBBELLS } from '../../shared/holds.ts';
-import { SUPINE } from '../../shared/lying.ts';
-import { alternateSides } from '../../shared/mirror.ts';
-import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
-import { STANDING } from '../../shared/standing.ts';
+import { DUMBBELL_RACK, TWO_DUMBBELLS } from '../../common/holds.ts';
+import { SUPINE } from '../../common/lying.ts';
+import { alternateSides } from '../../common/mirror.ts';
+import { createArmRepetition, createEvenRepetition } from '../../common/motions.ts';
+import { STANDING } from '../../common/standing.ts';
 import { BENT_OVER, DIP, STAGGERED_ROW, WIDE_PLANK_FEET } from '../motions/liftingPoses.ts';
 import {
   CROSSWISE_DUMBBELL,

@@ -1,8 +1,8 @@
 import type { Demo, Keyframe } from '../../../demo.ts';
 import type { HandPose, Point, Pose } from '../../../pose.ts';
-import { createWalkingMotion } from '../../shared/createWalkingMotion.ts';
-import { alternateSides } from '../../shared/mirror.ts';
-import { ARMS_DOWN, STANDING } from '../../shared/standing.ts';
+import { createWalkingMotion } from '../../common/createWalkingMotion.ts';
+import { alternateSides } from '../../common/mirror.ts';
+import { ARMS_DOWN, STANDING } from '../../common/standing.ts';
 import { createDeadBugMotion, createRussianTwistMotion } from '../motions/coreMotions.ts';
 import { createMarchMotion } from '../motions/legMotions.ts';
 import { GOBLET_KETTLEBELL, HORNS_AT_CHEST, RIGHT_KETTLEBELL } from './kettlebellPoses.ts';

@@ -1,6 +1,6 @@
 import type { Equipment } from '../../../equipment.ts';
 import type { HandPose } from '../../../pose.ts';
-import { KETTLEBELL_OVERHEAD } from '../../shared/holds.ts';
+import { KETTLEBELL_OVERHEAD } from '../../common/holds.ts';
 
 export const RIGHT_KETTLEBELL: Equipment[] = [{ type: 'kettlebell', hold: 'right' }];
 export const TWO_HAND_KETTLEBELL: Equipment[] = [{ type: 'kettlebell', hold: 'both' }];

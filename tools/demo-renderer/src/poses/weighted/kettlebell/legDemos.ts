@@ -1,10 +1,10 @@
 import type { Demo } from '../../../demo.ts';
 import type { HandPose, Pose } from '../../../pose.ts';
-import { createSquatMotion } from '../../shared/createSquatMotion.ts';
-import { KETTLEBELL_RACK } from '../../shared/holds.ts';
-import { BRIDGE, SUPINE } from '../../shared/lying.ts';
-import { createEvenRepetition } from '../../shared/motions.ts';
-import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_TOP } from '../../shared/standing.ts';
+import { createSquatMotion } from '../../common/createSquatMotion.ts';
+import { KETTLEBELL_RACK } from '../../common/holds.ts';
+import { BRIDGE, SUPINE } from '../../common/lying.ts';
+import { createEvenRepetition } from '../../common/motions.ts';
+import { SQUAT_BOTTOM, SQUAT_MIDDLE, SQUAT_TOP } from '../../common/standing.ts';
 import { createReverseLungeMotion } from '../motions/legMotions.ts';
 import {
   BALANCE_ARM,

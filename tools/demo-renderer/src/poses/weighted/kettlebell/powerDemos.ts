@@ -1,6 +1,6 @@
 import type { Demo, Keyframe } from '../../../demo.ts';
 import type { Pose } from '../../../pose.ts';
-import { KETTLEBELL_OVERHEAD, KETTLEBELL_RACK } from '../../shared/holds.ts';
+import { KETTLEBELL_OVERHEAD, KETTLEBELL_RACK } from '../../common/holds.ts';
 import { BALANCE_ARM, SWING_DRIVE, SWING_HIKE, SWING_TOP } from '../motions/liftingPoses.ts';
 import { CHEST_HEIGHT_SWING, OVERHEAD_SWING } from '../motions/swingMotions.ts';
 import {

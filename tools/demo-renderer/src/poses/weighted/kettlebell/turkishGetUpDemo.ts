@@ -2,7 +2,7 @@ import type { Demo } from '../../../demo.ts';
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
 import { UP, convertToLocal } from '../../../rig/transforms.ts';
 import { calculateTrunkRotations, createTrunkChannels } from '../../../rig/trunk.ts';
-import { createEvenRepetition } from '../../shared/motions.ts';
+import { createEvenRepetition } from '../../common/motions.ts';
 import { calculateStraightArmAngles } from '../motions/calculateStraightArmAngles.ts';
 import { BALANCE_ARM } from '../motions/liftingPoses.ts';
 import { RIGHT_KETTLEBELL } from './kettlebellPoses.ts';

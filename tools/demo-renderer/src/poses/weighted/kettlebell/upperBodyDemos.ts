@@ -1,8 +1,8 @@
 import type { Demo } from '../../../demo.ts';
-import { KETTLEBELL_OVERHEAD, KETTLEBELL_RACK } from '../../shared/holds.ts';
-import { SUPINE } from '../../shared/lying.ts';
-import { createArmRepetition, createEvenRepetition } from '../../shared/motions.ts';
-import { SQUAT_STANCE, STANDING } from '../../shared/standing.ts';
+import { KETTLEBELL_OVERHEAD, KETTLEBELL_RACK } from '../../common/holds.ts';
+import { SUPINE } from '../../common/lying.ts';
+import { createArmRepetition, createEvenRepetition } from '../../common/motions.ts';
+import { SQUAT_STANCE, STANDING } from '../../common/standing.ts';
 import { BENT_OVER, STAGGERED_ROW, SUMO_TOP } from '../motions/liftingPoses.ts';
 import {
   GOBLET_KETTLEBELL,

@@ -1,6 +1,6 @@
 import type { HandPose, Pose } from '../../../pose.ts';
-import { mirrorPose } from '../../shared/mirror.ts';
-import { type Motion, createEvenRepetition } from '../../shared/motions.ts';
+import { mirrorPose } from '../../common/mirror.ts';
+import { type Motion, createEvenRepetition } from '../../common/motions.ts';
 
 const TABLETOP_LEGS: Pose = {
   pelvisPosition: [0, 12],

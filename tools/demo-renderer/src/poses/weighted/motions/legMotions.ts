@@ -1,7 +1,7 @@
 import type { FootPose, Pose } from '../../../pose.ts';
-import { appendMirroredKeyframes } from '../../shared/mirror.ts';
-import { type Motion, createEvenRepetition } from '../../shared/motions.ts';
-import { HIP_STANCE } from '../../shared/standing.ts';
+import { appendMirroredKeyframes } from '../../common/mirror.ts';
+import { type Motion, createEvenRepetition } from '../../common/motions.ts';
+import { HIP_STANCE } from '../../common/standing.ts';
 
 const LUNGE_FOOT: FootPose = { worldPosition: [-88, 0, 11], pitchDeg: 55 };
 const UPRIGHT: Pose = { pelvisPosition: [1, 92.8] };

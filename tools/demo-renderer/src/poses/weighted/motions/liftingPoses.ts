@@ -1,5 +1,5 @@
 import type { FootPose, HandPose, Pose } from '../../../pose.ts';
-import { HIP_STANCE } from '../../shared/standing.ts';
+import { HIP_STANCE } from '../../common/standing.ts';
 
 export const SWING_STANCE: FootPose = { worldPosition: [0, 0, 25], yawDeg: 15, kneeSwivelDeg: 26 };
 export const SUMO_STANCE: FootPose = { worldPosition: [0, 0, 32], yawDeg: 30, kneeSwivelDeg: 36 };

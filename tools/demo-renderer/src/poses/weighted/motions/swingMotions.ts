@@ -1,5 +1,5 @@
 import type { Pose } from '../../../pose.ts';
-import type { Motion } from '../../shared/motions.ts';
+import type { Motion } from '../../common/motions.ts';
 import { SWING_DRIVE, SWING_HIKE, SWING_TOP } from './liftingPoses.ts';
 
 const HIKE: Pose = { ...SWING_HIKE, hands: { shoulderAngles: [36, -23, 3], loadTiltDeg: -22 } };
