@@ -35,7 +35,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accent : colors.border;
+  // The light accent is too close to the danger color to mark the focus.
+  const validBorderColor = isFocused ? colors.text : colors.border;
   return (
     <Column gap="small">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}

@@ -50,7 +50,6 @@ export function CalendarScreen(): ReactElement {
       <ScrollContent refresh={refresh}>
         <ReminderBanner />
         <MonthGrid selectedDate={date} onSelectDate={setDate} />
-        <DayAgenda date={date} isLoading={monthSync.isPending} />
         <OfflineBanner
           message="You’re offline. Changes are saved on this phone and sync later."
           error={monthSync.error}
@@ -63,6 +62,7 @@ export function CalendarScreen(): ReactElement {
             action={{ label: 'Try again', onPress: () => void monthSync.refetch() }}
           />
         )}
+        <DayAgenda date={date} isLoading={monthSync.isPending} />
       </ScrollContent>
     </StackScreen>
   );

@@ -63,7 +63,7 @@ export function createNotificationPermission(storage: KeyValueStorage): Notifica
       : 'denied';
   }
 
-  async function request(): Promise<PermissionStatus> {
+  async function requestPermission(): Promise<PermissionStatus> {
     if ((await getStatus()) === 'undetermined') {
       await (OperatingSystem.OS === 'android'
         ? PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS')
@@ -73,5 +73,5 @@ export function createNotificationPermission(storage: KeyValueStorage): Notifica
     return getStatus();
   }
 
-  return { getStatus, request };
+  return { getStatus, request: requestPermission };
 }
