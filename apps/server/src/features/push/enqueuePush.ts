@@ -1,8 +1,8 @@
 import type { PushMessage } from '@coached/domain/notification';
 import type { Database } from '../../database/database.ts';
 import { enqueueJob } from '../../jobs/job.ts';
+import { splitIntoBatches } from '../../splitIntoBatches.ts';
 import { sendPushJob } from './jobs.ts';
-import { splitIntoBatches } from './splitIntoBatches.ts';
 
 /** Keeps each job short, and spreads a large community over all server processes. */
 const USER_COUNT_PER_JOB = 1000;

@@ -3,8 +3,8 @@ import { SECOND_MS } from '@coached/domain/duration';
 import type { PushMessage } from '@coached/domain/notification';
 import { gaxios, type AuthClient } from 'google-auth-library';
 import { z } from 'zod';
+import { splitIntoBatches } from '../../splitIntoBatches.ts';
 import type { PushFailure, PushSender } from './pushSender.ts';
-import { splitIntoBatches } from './splitIntoBatches.ts';
 
 /** FCM takes one token per request. */
 const CONCURRENT_REQUEST_COUNT = 50;

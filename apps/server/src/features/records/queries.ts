@@ -4,6 +4,7 @@ import { addDays } from '@coached/domain/localDate';
 import { getLocalDate, type Timestamp } from '@coached/domain/zonedTime';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { splitIntoBatches } from '../../splitIntoBatches.ts';
 import { selectOwnLogs } from '../logs/queries.ts';
 
 /** Keeps a statement below the limit of 65,535 parameters. */
@@ -81,8 +82,7 @@ export async function replaceRecords(
       .where('id', '=', sql<string>`any (${recordIds})`)
       .execute();
   }
-  for (let startIndex = 0; startIndex < newRecords.length; startIndex += INSERT_BATCH_SIZE) {
-    const batch = newRecords.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoBatches(newRecords, INSERT_BATCH_SIZE)) {
     await database.insertInto('personalRecords').values(batch).execute();
   }
   const logIds = [...outdatedRecords, ...newRecords].map(({ logId }) => logId);
