@@ -12,12 +12,12 @@ import { createStoreSubscriptions } from './storeSubscriptions.ts';
 function startSubscriptions(user, storeState = {}) {
   const iap = createFakeIapLibrary(storeState);
   const network = { isDroppingPurchases: false };
-  const call = (endpoint, input) =>
+  const callEndpoint = (endpoint, input) =>
     network.isDroppingPurchases && endpoint === submitPurchaseEndpoint
       ? Promise.reject(new NetworkError('request dropped'))
       : user.call(endpoint, input);
   const subscriptions = createStoreSubscriptions(
-    { userId: user.userId, apiClient: { call }, onEntitlement() {} },
+    { userId: user.userId, apiClient: { call: callEndpoint }, onEntitlement() {} },
     iap,
   );
   subscriptions.observePurchases();
